@@ -1,0 +1,6 @@
+export interface Reminders {
+    requestPermission(): Promise<boolean>;
+    scheduleDaily(time: string): Promise<void>;
+    cancelToday(): Promise<void>;
+    clear(): Promise<void>;
+}

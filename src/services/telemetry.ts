@@ -1,0 +1,3 @@
+export interface Telemetry {
+    send(report: object): void;
+}

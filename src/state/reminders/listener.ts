@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export function syncReminders(_startListening: StartListening): void {}

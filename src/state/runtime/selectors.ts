@@ -1,0 +1,17 @@
+import { isLateNight } from '../../domain/dates';
+import type { DateKey } from '../../domain/records';
+import type { RootState } from '../types';
+import type { Announcement, LogStatus } from './slice';
+
+export const selectLogStatus = (state: RootState): LogStatus => state.runtime.logStatus;
+
+export const selectIsLogOpen = (state: RootState): boolean => state.runtime.logStatus === 'open';
+
+export const selectToday = (state: RootState): DateKey => state.runtime.today;
+
+/** The day that the Today screen shows and logs to. */
+export const selectLoggingDate = (state: RootState): DateKey => state.runtime.pastDate ?? state.runtime.today;
+
+export const selectIsLateNight = (state: RootState): boolean => isLateNight(state.runtime.now);
+
+export const selectAnnouncement = (state: RootState): Announcement | null => state.runtime.announcement;

@@ -1,0 +1,58 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { toDateKey } from '../../domain/dates';
+import type { DateKey } from '../../domain/records';
+import { saveAbandoned } from '../log/actions';
+
+export type LogStatus = 'opening' | 'open' | 'elsewhere' | 'damaged' | 'newer';
+
+/** Something to tell the player, whichever screen is showing. */
+export type Announcement = { kind: 'saveFailed' } | { kind: 'restCleared' } | { kind: 'milestone'; threshold: number };
+
+export interface RuntimeState {
+    logStatus: LogStatus;
+    /** When the clock was last read, in epoch milliseconds. */
+    now: number;
+    today: DateKey;
+    /** The past day that the Today screen logs to, if one is chosen. */
+    pastDate: DateKey | null;
+    announcement: Announcement | null;
+}
+
+/** The log has opened, or the app has come back to the foreground. */
+export const appResumed = createAction('runtime/appResumed');
+
+const slice = createSlice({
+    name: 'runtime',
+    initialState: (): RuntimeState => ({
+        logStatus: 'opening',
+        now: Date.now(),
+        today: toDateKey(Date.now()),
+        pastDate: null,
+        announcement: null,
+    }),
+    reducers: {
+        logStatusChanged(runtime, { payload }: PayloadAction<LogStatus>) {
+            runtime.logStatus = payload;
+        },
+        clockRead(runtime, { payload: now }: PayloadAction<number>) {
+            const today = toDateKey(now);
+            if (today !== runtime.today) runtime.pastDate = null;
+            runtime.today = today;
+            runtime.now = now;
+        },
+        dateChosen(runtime, { payload: date }: PayloadAction<DateKey>) {
+            runtime.pastDate = date < runtime.today ? date : null;
+        },
+        announced(runtime, { payload }: PayloadAction<Announcement>) {
+            runtime.announcement = payload;
+        },
+    },
+    extraReducers: (builder) =>
+        builder.addCase(saveAbandoned, (runtime) => {
+            runtime.announcement = { kind: 'saveFailed' };
+        }),
+});
+
+export const { announced, clockRead, dateChosen, logStatusChanged } = slice.actions;
+export const runtimeReducer = slice.reducer;

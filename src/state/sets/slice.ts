@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { blankDocument } from '../../domain/document';
+
+const slice = createSlice({ name: 'sets', initialState: blankDocument(), reducers: {} });
+
+export const setsReducer = slice.reducer;

@@ -1,0 +1,37 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+
+import { createDocumentStore } from '../db/documentStore';
+import { createSaveQueue } from '../db/saveQueue';
+import { blankDocument } from '../domain/document';
+import type { Services } from '../services';
+import { saveAbandoned } from './log/actions';
+import { logReducer } from './log/reducer';
+import { watchEntitlement } from './premium/listener';
+import { syncReminders } from './reminders/listener';
+import { runtimeReducer } from './runtime/slice';
+import { reportEvents } from './telemetry/listener';
+import type { AppDispatch, RootState, ThunkExtra } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createAppStore(services: Services): AppStore {
+    const blank = blankDocument(services.device.language());
+    const documentStore = createDocumentStore(services.storage, blank, services.device.uuid);
+    const queueSave = createSaveQueue(documentStore, (onDisk) => store.dispatch(saveAbandoned(onDisk)));
+    const extra: ThunkExtra = { services, documentStore, queueSave };
+
+    const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
+    for (const register of [syncReminders, watchEntitlement, reportEvents]) register(listeners.startListening);
+
+    const store: AppStore = configureStore({
+        reducer: { log: logReducer, runtime: runtimeReducer },
+        preloadedState: { log: blank },
+        // Both checks walk every record on every action, which takes most of a second at ten years.
+        middleware: (defaults) =>
+            defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false }).prepend(
+                listeners.middleware
+            ),
+        devTools: false,
+    });
+    return store;
+}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export function reportEvents(_startListening: StartListening): void {}

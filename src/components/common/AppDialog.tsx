@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ButtonRow } from './AppButton';
+import { AppText } from './AppText';
+import { NoticeHost } from './NoticeHost';
+import { useFormFactor } from '../../hooks/useFormFactor';
+import { radius, size, space, themedStyles } from '../../styles';
+
+interface AppDialogProps {
+    title: string;
+    /** The backdrop, Escape and Android's back button. */
+    onDismiss(): void;
+    /** Buttons that stay in view while the content scrolls. */
+    actions?: ReactNode;
+    children?: ReactNode;
+    testID?: string;
+}
+
+const FADE_MS = 120;
+
+/** Open for as long as it is rendered. It leaves at once, so it never swallows the next tap. */
+export function AppDialog({ title, onDismiss, actions, children, testID }: AppDialogProps): ReactElement {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const { width, height } = useFormFactor();
+    const fadeMs = useReducedMotion() ? 1 : FADE_MS;
+    return (
+        <Modal
+            isVisible
+            aria-label={title}
+            animationIn="fadeIn"
+            animationInTiming={fadeMs}
+            backdropTransitionInTiming={fadeMs}
+            backdropOpacity={0.6}
+            customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.backdrop} />}
+            deviceWidth={width}
+            deviceHeight={height}
+            onBackButtonPress={onDismiss}
+            statusBarTranslucent
+            style={styles.modal}
+        >
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}
+                keyboardVerticalOffset={insets.top}
+            >
+                <View style={styles.dialog} testID={testID}>
+                    <AppText variant="titleLarge" role="heading">
+                        {title}
+                    </AppText>
+                    {children ? (
+                        <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
+                            {children}
+                        </ScrollView>
+                    ) : null}
+                    {actions ? <ButtonRow>{actions}</ButtonRow> : null}
+                </View>
+            </KeyboardAvoidingView>
+            {/* On a phone a modal covers the app's own toast. */}
+            <NoticeHost />
+        </Modal>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    modal: { margin: 0 },
+    backdrop: { flex: 1, backgroundColor: palette.backdrop },
+    stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+    dialog: {
+        flexShrink: 1,
+        width: '100%',
+        maxWidth: size.dialogWidth,
+        marginVertical: space.lg,
+        padding: 20,
+        gap: space.lg,
+        borderRadius: radius.lg,
+        borderWidth: 1,
+        borderColor: palette.line,
+        backgroundColor: palette.card,
+    },
+    body: { flexGrow: 0 },
+    content: { gap: space.md },
+}));

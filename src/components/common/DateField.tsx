@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { DatePickerModal } from 'react-native-paper-dates';
+
+import './pickerLocales';
+import { AppText } from './AppText';
+import { FieldFrame, useFieldStyles } from './FieldFrame';
+import type { FormFieldProps } from './formField';
+import { Icon } from './Icon';
+import { FieldProblemText } from './ProblemText';
+import { toDateKey, toLocalDate } from '../../domain/dates';
+import type { DateKey } from '../../domain/records';
+import { useAppSelector } from '../../hooks/store';
+import { useWording } from '../../hooks/useWording';
+import { selectToday } from '../../state/runtime/selectors';
+import { space } from '../../styles';
+
+interface DateBoxProps {
+    label: string;
+    value: DateKey;
+    onChange(date: DateKey): void;
+    invalid?: boolean;
+    testID?: string;
+}
+
+/** Opens a calendar that offers today and earlier. */
+export function DateBox({ label, value, onChange, invalid, testID = 'date-field' }: DateBoxProps): ReactElement {
+    const { t, date, language } = useWording();
+    const { control } = useFieldStyles();
+    const today = useAppSelector(selectToday);
+    const [isOpen, setOpen] = useState(false);
+    const shown = value === today ? t('common.todayDate', { date: date(value, 'short') }) : date(value, 'full');
+
+    const open = (): void => {
+        Keyboard.dismiss();
+        setOpen(true);
+    };
+    const pick = ({ date: picked }: { date: Date | undefined }): void => {
+        setOpen(false);
+        if (picked) onChange(toDateKey(picked));
+    };
+
+    return (
+        <FieldFrame label={label} invalid={invalid}>
+            <TouchableRipple role="button" aria-label={`${label}: ${shown}`} onPress={open} testID={testID}>
+                <View style={[control, styles.row]}>
+                    <AppText variant="bodyLarge" style={styles.date}>
+                        {shown}
+                    </AppText>
+                    <Icon name="calendar-outline" />
+                </View>
+            </TouchableRipple>
+            {isOpen && (
+                <DatePickerModal
+                    visible
+                    mode="single"
+                    locale={language}
+                    label={label}
+                    date={toLocalDate(value)}
+                    validRange={{ endDate: toLocalDate(today) }}
+                    inputEnabled={false}
+                    onDismiss={() => setOpen(false)}
+                    onChange={pick}
+                    onConfirm={pick}
+                />
+            )}
+        </FieldFrame>
+    );
+}
+
+export function DateField<Draft extends FieldValues, Values>({
+    control,
+    name,
+    label,
+}: FormFieldProps<Draft, Values>): ReactElement {
+    const { field, fieldState } = useController({ control, name });
+    return (
+        <View style={styles.field}>
+            <DateBox label={label} value={field.value} onChange={field.onChange} invalid={fieldState.invalid} />
+            <FieldProblemText problem={fieldState.error?.message} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: space.xs },
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    date: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { AppButton } from './AppButton';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import type { Notice } from '../../hooks/notices';
+import { radius, size, space, themedStyles, type TintName, usePalette } from '../../styles';
+
+const KINDS: Record<NonNullable<Notice['kind']>, { icon: IconName; tint: TintName }> = {
+    success: { icon: 'check-circle', tint: 'success' },
+    info: { icon: 'information-outline', tint: 'neutral' },
+    error: { icon: 'alert-circle', tint: 'danger' },
+    milestone: { icon: 'trophy', tint: 'amber' },
+};
+
+function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactElement {
+    const styles = useStyles();
+    const { icon, tint } = KINDS[kind];
+    const colors = usePalette().tint[tint];
+    const act = (): void => {
+        Toast.hide();
+        action?.onPress();
+    };
+    return (
+        <View
+            role="alert"
+            testID="notice"
+            style={[styles.card, { backgroundColor: colors.fill, borderColor: colors.border }, !action && styles.untouchable]}
+        >
+            <Icon name={icon} color={colors.text} />
+            <View style={styles.words}>
+                <AppText variant="titleSmall" tone={tint}>
+                    {text}
+                </AppText>
+                {detail ? (
+                    <AppText variant="bodySmall" tone={tint}>
+                        {detail}
+                    </AppText>
+                ) : null}
+            </View>
+            {action && <AppButton look="text" label={action.label} onPress={act} testID="notice-action" />}
+        </View>
+    );
+}
+
+const CONFIG: ToastConfig = {
+    notice: ({ isVisible, props }: ToastConfigParams<Notice>) => isVisible && <NoticeCard {...props} />,
+};
+
+/** Toasts hang just below the header: clear of its buttons, the count and the swing buttons. */
+export function NoticeHost(): ReactElement {
+    return <Toast config={CONFIG} type="notice" topOffset={useSafeAreaInsets().top + size.header} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        width: '92%',
+        maxWidth: size.dialogWidth,
+        paddingHorizontal: 14,
+        borderRadius: radius.md,
+        borderWidth: 1,
+        boxShadow: `0 4px 16px ${palette.backdrop}40`,
+    },
+    untouchable: { pointerEvents: 'none' },
+    words: { flex: 1, paddingVertical: space.md },
+}));

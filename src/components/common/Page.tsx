@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AdSpace } from './AdSpace';
+import { AppText } from './AppText';
+import { IconAction } from './IconAction';
+import { goBack } from '../../hooks/navigation';
+import { useWording } from '../../hooks/useWording';
+import { board, CONTROL_TEXT_SCALE, size, space, themedStyles } from '../../styles';
+
+interface PageProps {
+    title: string;
+    /** A tab has no back arrow and uses a tablet's whole width. */
+    isTab?: boolean;
+    /** The free plan's banner is docked below the content. */
+    hasAd?: boolean;
+    /** At the far end of the navy header. */
+    actions?: ReactNode;
+    /** Docked below the content and above the keyboard. */
+    footer?: ReactNode;
+    /** False when the content is a list that scrolls, and pads, itself. */
+    scrolls?: boolean;
+    children: ReactNode;
+    testID?: string;
+}
+
+export function Page({ title, isTab, hasAd, actions, footer, scrolls = true, children, testID }: PageProps): ReactElement {
+    const { t } = useWording();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+    const homeBar = isTab ? 0 : insets.bottom;
+    const column = !isTab && styles.column;
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+            <View style={[styles.headerGround, sides, { paddingTop: insets.top }]}>
+                <View style={[styles.header, isTab && styles.tabHeader]}>
+                    {!isTab && (
+                        <IconAction icon="arrow-left" tone="chalk" label={t('common.back')} onPress={goBack} testID="back" />
+                    )}
+                    <AppText
+                        variant="titleLarge"
+                        tone="chalk"
+                        role="heading"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+                        style={styles.fill}
+                    >
+                        {title}
+                    </AppText>
+                    {actions}
+                </View>
+            </View>
+            <View style={[styles.fill, sides]}>
+                {scrolls ? (
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[styles.content, column, !footer && { paddingBottom: space.lg + homeBar }]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={[styles.fill, column]}>{children}</View>
+                )}
+            </View>
+            {footer ? (
+                <View style={[styles.footerGround, sides, { paddingBottom: homeBar }]}>
+                    <View style={[styles.footer, styles.column]}>{footer}</View>
+                </View>
+            ) : null}
+            {hasAd && <AdSpace />}
+        </KeyboardAvoidingView>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    page: { flex: 1, backgroundColor: palette.page },
+    fill: { flex: 1 },
+    column: { width: '100%', maxWidth: size.formWidth, alignSelf: 'center' },
+    headerGround: { backgroundColor: board.navy },
+    header: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingHorizontal: space.xs },
+    tabHeader: { paddingLeft: space.lg },
+    content: { padding: space.lg, gap: space.md },
+    footerGround: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.line },
+    footer: { paddingHorizontal: space.lg, paddingVertical: 10, gap: space.sm },
+}));

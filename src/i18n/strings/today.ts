@@ -1,0 +1,57 @@
+import { defineStrings } from '../defineStrings';
+
+export const today = defineStrings(
+    {
+        addSwings: 'Add {{count, number}} swings',
+        undo: 'Undo',
+        undoAmount: 'Undo +{{count, number}}',
+        // The goal figure stands between these two.
+        beforeGoal: 'of ',
+        afterGoal: ' swings',
+        progress: '{{swings, number}} of {{goal, number}} swings',
+        toGo: '{{count, number}} to go',
+        overGoal: '+{{count, number}}',
+        goalMet: 'Goal met',
+        lastAddition: 'last +{{count, number}} at {{time}}',
+        firstPrompt: 'Tap +10 to log your first swings.',
+        markRest: 'Mark rest day',
+        restDay: 'Rest day',
+        resting: 'Rest is part of practice.',
+        loggingTo: 'Logging to {{date}}',
+        backToToday: 'Back to today',
+        lateNight: 'Practicing past midnight?',
+        logToYesterday: 'Log to yesterday',
+        goal: {
+            title: 'Daily goal',
+            change: 'Daily goal: {{goal, number}} swings. Change',
+            appliesFrom: 'Applies from today. Earlier days keep their own goal.',
+        },
+        several: { title: 'Add several', toGoal: 'To the goal: +{{count, number}}', other: 'Other amount', add: 'Add' },
+    },
+    {
+        addSwings: '素振りを{{count, number}}回追加',
+        undo: '取り消す',
+        undoAmount: '+{{count, number}}を\n取り消す',
+        beforeGoal: '目標 ',
+        afterGoal: '回',
+        progress: '{{swings, number}} / {{goal, number}}回',
+        toGo: 'あと{{count, number}}回',
+        overGoal: '+{{count, number}}回',
+        goalMet: '目標達成',
+        lastAddition: '{{time}}に+{{count, number}}',
+        firstPrompt: '+10をタップして、最初の素振りを記録しましょう。',
+        markRest: '休養日にする',
+        restDay: '休養日',
+        resting: '休むことも練習のうちです。',
+        loggingTo: '{{date}}の分を記録中',
+        backToToday: '今日に戻る',
+        lateNight: '日付が変わりました',
+        logToYesterday: '昨日の分として記録',
+        goal: {
+            title: '1日の目標',
+            change: '1日の目標 {{goal, number}}回。変更する',
+            appliesFrom: '今日から適用されます。過去の日の目標は変わりません。',
+        },
+        several: { title: 'まとめて追加', toGoal: '目標まで +{{count, number}}', other: '回数を指定', add: '追加' },
+    }
+);

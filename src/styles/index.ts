@@ -1,0 +1,4 @@
+export { board, dayPalette, nightPalette, type Palette, type Tint, type TintName } from './palette';
+export { type AppTheme, dayTheme, nightTheme, usePalette } from './theme';
+export { themedStyles } from './themedStyles';
+export { CONTROL_TEXT_SCALE, font, radius, size, space } from './tokens';

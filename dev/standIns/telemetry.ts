@@ -1,0 +1,5 @@
+import type { Telemetry } from '../../src/services/telemetry';
+
+export function createTelemetryStandIn(print: (line: string) => void): Telemetry {
+    return { send: (report) => print(`[telemetry] ${JSON.stringify(report)}`) };
+}

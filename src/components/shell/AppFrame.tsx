@@ -1,0 +1,66 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useAppSelector } from '../../hooks/store';
+import { useAnnouncements } from '../../hooks/useAnnouncements';
+import { useBundledFonts } from '../../hooks/useBundledFonts';
+import { useClock } from '../../hooks/useClock';
+import { useDisplay } from '../../hooks/useDisplay';
+import { wordingFor } from '../../i18n/wording';
+import { selectLogStatus } from '../../state/runtime/selectors';
+import { board } from '../../styles';
+import { Icon, type IconName, NoticeHost } from '../common';
+import { QuestionHost } from './QuestionHost';
+import { RecoveryScreen } from './RecoveryScreen';
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+    icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
+};
+
+function Announcer(): null {
+    useAnnouncements();
+    return null;
+}
+
+/** Holds the screens back until the log is open. */
+function LogGate({ children }: { children: ReactNode }): ReactNode {
+    const status = useAppSelector(selectLogStatus);
+    const isReady = useBundledFonts() && status !== 'opening';
+    useEffect(() => {
+        if (isReady) hideSplash();
+    }, [isReady]);
+    if (!isReady) return null;
+    return status === 'open' ? children : <RecoveryScreen status={status} />;
+}
+
+/** What surrounds every screen: theme, language, dialogs and toasts. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+    const { theme, language } = useDisplay();
+    useClock();
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <I18nextProvider i18n={wordingFor(language).translator}>
+                    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                        <StatusBar style="light" />
+                        <QuestionHost>
+                            <LogGate>{children}</LogGate>
+                        </QuestionHost>
+                        <NoticeHost />
+                        <Announcer />
+                    </PaperProvider>
+                </I18nextProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1, backgroundColor: board.navy },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { addDays } from '../../domain/dates';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useWording } from '../../hooks/useWording';
+import { selectIsLateNight, selectLoggingDate, selectToday } from '../../state/runtime/selectors';
+import { dateChosen } from '../../state/runtime/slice';
+import { board, CONTROL_TEXT_SCALE, size, space } from '../../styles';
+import { AppText } from '../common';
+
+/** Says when taps go to a past day and leads back; after midnight, offers the day just ended. */
+export function DayBanner(): ReactElement | null {
+    const { t, date: wordDate } = useWording();
+    const dispatch = useAppDispatch();
+    const today = useAppSelector(selectToday);
+    const date = useAppSelector(selectLoggingDate);
+    const isLateNight = useAppSelector(selectIsLateNight);
+    const isPast = date !== today;
+    if (!isPast && !isLateNight) return null;
+
+    const text = { tone: isPast ? 'navy' : 'chalk', maxFontSizeMultiplier: CONTROL_TEXT_SCALE } as const;
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    return (
+        <TouchableRipple
+            role="button"
+            onPress={() => dispatch(dateChosen(isPast ? today : addDays(today, -1)))}
+            testID={isPast ? 'back-to-today' : 'log-to-yesterday'}
+            style={isPast ? styles.past : styles.lateNight}
+        >
+            <View style={styles.content}>
+                <AppText {...text} variant="bodySmall">
+                    {isPast
+                        ? t('today.loggingTo', { date: wordDate(date, isThisYear ? 'short' : 'withYear') })
+                        : t('today.lateNight')}
+                </AppText>
+                <AppText {...text} variant="labelMedium" style={styles.action}>
+                    {t(isPast ? 'today.backToToday' : 'today.logToYesterday')}
+                </AppText>
+            </View>
+        </TouchableRipple>
+    );
+}
+
+const styles = StyleSheet.create({
+    past: { backgroundColor: board.amber, marginBottom: space.xs },
+    lateNight: { backgroundColor: board.raised, marginBottom: space.xs },
+    content: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        alignContent: 'center',
+        justifyContent: 'space-between',
+        columnGap: space.sm,
+        minHeight: size.touch,
+        paddingHorizontal: space.lg,
+    },
+    action: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,2 @@
+export { GoalDialog } from './GoalDialog';
+export { TodayScreen } from './TodayScreen';

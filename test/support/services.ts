@@ -1,0 +1,49 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { createMemoryStorage } from './memoryStorage';
+import { createBillingStandIn } from '../../dev/standIns/billing';
+import { createRemindersStandIn } from '../../dev/standIns/reminders';
+import { createDocumentStore } from '../../src/db/documentStore';
+import { blankDocument } from '../../src/domain/document';
+import { openLog } from '../../src/state/log/thunks';
+import { createAppStore } from '../../src/state/store';
+
+/** `switches` are the dev entry's; any other key replaces that service. */
+export function createTestServices({ language = 'en', switches = {}, ...overrides } = {}) {
+    return {
+        storage: createMemoryStorage(),
+        device: {
+            appVersion: '1.0.0',
+            language: () => language,
+            region: () => 'US',
+            uuid: () => randomUUID(),
+            randomUint32: () => randomInt(2 ** 32),
+            haptic: jest.fn(),
+            stayAwake: jest.fn(),
+            allowRotation: jest.fn(),
+            openSystemSettings: jest.fn(),
+        },
+        files: { shareJson: jest.fn(async () => {}), pick: jest.fn(async () => null) },
+        printer: { sharePdf: jest.fn(async () => {}) },
+        billing: createBillingStandIn(switches, createMemoryStorage()),
+        reminders: createRemindersStandIn(switches),
+        telemetry: { send: jest.fn() },
+        mail: { sendSignInCode: jest.fn(async () => {}) },
+        AdSlot: null,
+        ...overrides,
+    };
+}
+
+const documentStoreOn = (storage) => createDocumentStore(storage, blankDocument(), randomUUID);
+
+export const writeDocument = (storage, document) => documentStoreOn(storage).save(document);
+
+/** What a relaunch would find. It reads a copy, because loading sweeps. */
+export const readDocument = (storage) => documentStoreOn(createMemoryStorage(Object.fromEntries(storage.values))).load();
+
+/** The app without its screens. */
+export async function openStore(services = createTestServices()) {
+    const store = createAppStore(services);
+    await store.dispatch(openLog());
+    return store;
+}

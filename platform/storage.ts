@@ -32,6 +32,13 @@ function holdWriterLock(onWaiting: () => void): Promise<void> {
     });
 }
 
+/** Closing a tab aborts its transaction, so during a write the browser is told to ask first. */
+function guardUnload(write: Promise<void>): Promise<void> {
+    const askFirst = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', askFirst);
+    return write.finally(() => removeEventListener('beforeunload', askFirst));
+}
+
 // In a browser AsyncStorage is localStorage, whose 5 MB holds about two years.
 function createBrowserStorage(): KeyValueStorage {
     const table = createStore('hitofuri', 'log');
@@ -40,7 +47,7 @@ function createBrowserStorage(): KeyValueStorage {
         claim: (onWaiting) => (claimed ??= holdWriterLock(onWaiting)),
         keys: () => keys<string>(table),
         read: async (wanted) => (await getMany<string | undefined>(wanted, table)).map((value) => value ?? null),
-        write: (entries) => setMany(entries, table),
+        write: (entries) => guardUnload(setMany(entries, table)),
         remove: (unwanted) => delMany(unwanted, table),
     };
 }

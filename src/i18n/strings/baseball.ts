@@ -1,4 +1,8 @@
+import type { Mood } from '../../domain/records';
 import { defineStrings } from '../defineStrings';
+
+// i18next's key types skip numeric keys.
+type MoodNames = Record<`${Mood}`, string>;
 
 /** Scoring and journal terms that several screens and the report share. */
 export const baseball = defineStrings(
@@ -31,7 +35,7 @@ export const baseball = defineStrings(
             nextFocus: 'Next focus',
             mood: 'How I felt',
         },
-        mood: { 1: 'Rough', 2: 'A bit off', 3: 'Okay', 4: 'Good', 5: 'Great' },
+        mood: { 1: 'Rough', 2: 'A bit off', 3: 'Okay', 4: 'Good', 5: 'Great' } as MoodNames,
     },
     {
         gameType: { official: '公式戦', practice: '練習試合' },
@@ -62,6 +66,6 @@ export const baseball = defineStrings(
             nextFocus: '次に意識すること',
             mood: '調子',
         },
-        mood: { 1: '不調', 2: 'いまひとつ', 3: 'ふつう', 4: '好調', 5: '絶好調' },
+        mood: { 1: '不調', 2: 'いまひとつ', 3: 'ふつう', 4: '好調', 5: '絶好調' } as MoodNames,
     }
 );

@@ -28,3 +28,7 @@ export async function expectAccessible(page) {
         .analyze();
     expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`)).toEqual([]);
 }
+
+/** Waits until the app has no save under way, which is when it would let its tab close without asking. */
+export const untilSaved = (page) =>
+    expect.poll(() => page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true })))).toBe(true);

@@ -8,6 +8,8 @@ export interface Switches {
     seed?: string;
     premium?: 'active' | 'lapsed';
     purchase?: PurchaseOutcome;
+    /** Every billing call fails. */
+    store?: 'offline';
     notifications?: 'denied';
     ads?: 'fail';
     storage?: 'fail';

@@ -2,12 +2,13 @@ import type { Account } from './entitlement';
 
 export const CODE_RULES = { digits: 6, validMinutes: 10, tries: 5, resendSeconds: 30 } as const;
 
-/** A code that has been mailed and not yet used. */
+/** A code that has been mailed. */
 export interface Challenge {
     email: string;
     code: string;
     sentAt: number;
     triesLeft: number;
+    isUsed: boolean;
 }
 
 export type CodeVerdict = 'accepted' | 'wrong' | 'expired' | 'locked';
@@ -21,7 +22,10 @@ export function drawCode(randomUint32: () => number): string {
     return draw < FAIR_DRAW_LIMIT ? String(draw % CODE_COUNT).padStart(CODE_RULES.digits, '0') : drawCode(randomUint32);
 }
 
-export const hasExpired = ({ sentAt }: Challenge, now: number): boolean => now - sentAt >= CODE_RULES.validMinutes * 60_000;
+/** A code expires with use as well as with age. */
+export function hasExpired({ sentAt, isUsed }: Challenge, now: number): boolean {
+    return isUsed || now - sentAt >= CODE_RULES.validMinutes * 60_000;
+}
 
 export function judgeCode(challenge: Challenge, code: string, now: number): CodeVerdict {
     if (challenge.triesLeft === 0) return 'locked';

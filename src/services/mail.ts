@@ -7,5 +7,6 @@ export interface SignInMail {
 }
 
 export interface Mail {
+    /** Rejects unless the mail was accepted for delivery. */
     sendSignInCode(mail: SignInMail): Promise<void>;
 }

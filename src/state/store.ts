@@ -4,10 +4,13 @@ import { createDocumentStore } from '../db/documentStore';
 import { createSaveQueue } from '../db/saveQueue';
 import { blankDocument } from '../domain/document';
 import type { Services } from '../services';
+import { signInReducer } from './account/slice';
 import { saveAbandoned } from './log/actions';
 import { logReducer } from './log/reducer';
 import { watchEntitlement } from './premium/listener';
+import { premiumReducer } from './premium/slice';
 import { syncReminders } from './reminders/listener';
+import { remindersReducer } from './reminders/slice';
 import { runtimeReducer } from './runtime/slice';
 import { reportEvents } from './telemetry/listener';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
@@ -24,7 +27,13 @@ export function createAppStore(services: Services): AppStore {
     for (const register of [syncReminders, watchEntitlement, reportEvents]) register(listeners.startListening);
 
     const store: AppStore = configureStore({
-        reducer: { log: logReducer, runtime: runtimeReducer },
+        reducer: {
+            log: logReducer,
+            runtime: runtimeReducer,
+            premium: premiumReducer,
+            signIn: signInReducer,
+            reminders: remindersReducer,
+        },
         preloadedState: { log: blank },
         // Both checks walk every record on every action, which takes most of a second at ten years.
         middleware: (defaults) =>

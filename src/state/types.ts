@@ -4,13 +4,18 @@ import type { DocumentStore } from '../db/documentStore';
 import type { SaveQueue } from '../db/saveQueue';
 import type { LogDocument } from '../domain/document';
 import type { Services } from '../services';
+import type { SignInState } from './account/slice';
+import type { PremiumState } from './premium/slice';
+import type { RemindersState } from './reminders/slice';
 import type { RuntimeState } from './runtime/slice';
 
 export interface RootState {
-    /** Saved after every change. */
+    /** Saved after every change. The rest is gone when the app closes. */
     log: LogDocument;
-    /** Gone when the app closes. */
     runtime: RuntimeState;
+    premium: PremiumState;
+    signIn: SignInState;
+    reminders: RemindersState;
 }
 
 export interface ThunkExtra {

@@ -27,7 +27,7 @@ export function createTestServices({ language = 'en', switches = {}, ...override
         printer: { sharePdf: jest.fn(async () => {}) },
         billing: createBillingStandIn(switches, createMemoryStorage()),
         reminders: createRemindersStandIn(switches),
-        telemetry: { send: jest.fn() },
+        telemetry: { send: jest.fn(), onUncaughtError: jest.fn() },
         mail: { sendSignInCode: jest.fn(async () => {}) },
         AdSlot: null,
         ...overrides,

@@ -1,12 +1,16 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
+import { useAppDispatch } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
+import { reportCrash } from '../../state/telemetry/thunks';
 import { AppButton, BlankSlate } from '../common';
 import { BareScreen } from './BareScreen';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
     const { t } = useWording();
+    const dispatch = useAppDispatch();
+    useEffect(() => dispatch(reportCrash(error)), [dispatch, error]);
     return (
         <BareScreen>
             <BlankSlate

@@ -11,17 +11,17 @@ const slice = createSlice({
     name: 'signIn',
     initialState: (): SignInState => ({ challenge: null }),
     reducers: {
-        codeSent(signIn, { payload }: PayloadAction<Omit<Challenge, 'triesLeft'>>) {
-            signIn.challenge = { ...payload, triesLeft: CODE_RULES.tries };
+        codeSent(signIn, { payload }: PayloadAction<Omit<Challenge, 'triesLeft' | 'isUsed'>>) {
+            signIn.challenge = { ...payload, triesLeft: CODE_RULES.tries, isUsed: false };
         },
         codeRefused({ challenge }) {
             if (challenge?.triesLeft) challenge.triesLeft -= 1;
         },
-        codeRetired(signIn) {
-            signIn.challenge = null;
+        codeUsed({ challenge }) {
+            if (challenge) challenge.isUsed = true;
         },
     },
 });
 
-export const { codeRefused, codeRetired, codeSent } = slice.actions;
+export const { codeRefused, codeSent, codeUsed } = slice.actions;
 export const signInReducer = slice.reducer;

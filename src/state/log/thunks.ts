@@ -3,7 +3,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { NewerStoreError } from '../../db/format';
 import type { LogDocument } from '../../domain/document';
 import { selectIsLogOpen, selectToday } from '../runtime/selectors';
-import { logStatusChanged } from '../runtime/slice';
+import { announced, logStatusChanged } from '../runtime/slice';
 import { resumeApp } from '../runtime/thunks';
 import type { AppThunk, SavingThunk } from '../types';
 import { changeSaved, documentLoaded, documentReplaced } from './actions';
@@ -19,6 +19,15 @@ function applyAndSave(actions: UnknownAction[]): SavingThunk {
 
 /** The way to change the document: the actions show at once and reach the disk together, or are all taken back. */
 export function commit(...actions: UnknownAction[]): SavingThunk {
+    return async (dispatch) => {
+        const saved = await dispatch(commitQuietly(...actions));
+        if (!saved) dispatch(announced({ kind: 'saveFailed' }));
+        return saved;
+    };
+}
+
+/** For housekeeping, whose failure the player need not hear of. */
+export function commitQuietly(...actions: UnknownAction[]): SavingThunk {
     return async (dispatch, getState) => selectIsLogOpen(getState()) && dispatch(applyAndSave(actions));
 }
 
@@ -40,7 +49,7 @@ export function openLog(): AppThunk<Promise<void>> {
     };
 }
 
-/** The one write that is allowed over a store that would not open. */
+/** The one write that is allowed over a store that would not open. Its caller explains a failure. */
 export function replaceLog(document: LogDocument): SavingThunk {
     return async (dispatch, getState) => {
         const saved = await dispatch(applyAndSave([documentReplaced(document)]));

@@ -2,7 +2,6 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import { toDateKey } from '../../domain/dates';
 import type { DateKey } from '../../domain/records';
-import { saveAbandoned } from '../log/actions';
 
 export type LogStatus = 'opening' | 'open' | 'elsewhere' | 'damaged' | 'newer';
 
@@ -48,10 +47,6 @@ const slice = createSlice({
             runtime.announcement = payload;
         },
     },
-    extraReducers: (builder) =>
-        builder.addCase(saveAbandoned, (runtime) => {
-            runtime.announcement = { kind: 'saveFailed' };
-        }),
 });
 
 export const { announced, clockRead, dateChosen, logStatusChanged } = slice.actions;

@@ -1,0 +1,53 @@
+import { afterStoreAnswer, type Entitlement, isCacheStale } from '../../domain/entitlement';
+import { commitQuietly } from '../log/thunks';
+import { installationChanged } from '../preferences/slice';
+import { readClock } from '../runtime/thunks';
+import type { AppThunk } from '../types';
+import { selectCachedEntitlement, selectEntitlement, selectIsPremium } from './selectors';
+import { purchaseEnded, type PurchaseResult, storeAnswered } from './slice';
+
+export type RestoreResult = 'restored' | 'nothingToRestore' | 'unreachable';
+
+/** The answer holds at once. If it cannot be cached, the next answer tries again. */
+function adopt(answer: Entitlement): AppThunk {
+    return (dispatch, getState) => {
+        const entitlement = afterStoreAnswer(selectEntitlement(getState()), answer);
+        dispatch(storeAnswered(entitlement));
+        dispatch(readClock());
+        if (isCacheStale(selectCachedEntitlement(getState()), entitlement)) {
+            void dispatch(commitQuietly(installationChanged({ entitlement })));
+        }
+    };
+}
+
+/** A store that cannot be reached changes nothing. */
+export function refreshEntitlement(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services }) => {
+        const before = getState().premium.answer;
+        const answer = await services.billing.getEntitlement().catch(() => null);
+        // A slow "no" must not undo a purchase that was made while it was on its way.
+        const isOvertaken = getState().premium.answer !== before;
+        if (answer && (answer.premium || !isOvertaken)) dispatch(adopt(answer));
+    };
+}
+
+export function buyPremium(productId: string, appUserId: string): AppThunk<Promise<PurchaseResult>> {
+    return async (dispatch, getState, { services }) => {
+        let result: PurchaseResult = await services.billing.purchase(productId, appUserId);
+        if (result === 'success') {
+            await dispatch(refreshEntitlement());
+            if (!selectIsPremium(getState())) result = 'unconfirmed';
+        }
+        dispatch(purchaseEnded(result));
+        return result;
+    };
+}
+
+export function restorePremium(): AppThunk<Promise<RestoreResult>> {
+    return async (dispatch, getState, { services }) => {
+        const answer = await services.billing.restore().catch(() => null);
+        if (!answer) return 'unreachable';
+        dispatch(adopt(answer));
+        return selectIsPremium(getState()) ? 'restored' : 'nothingToRestore';
+    };
+}

@@ -1,0 +1,3 @@
+export { PaywallScreen } from './PaywallScreen';
+export { PlanSection } from './PlanSection';
+export { PrivacySection } from './PrivacySection';

@@ -1,0 +1,1 @@
+export { createStoreBilling, type ProductIds } from './storeBilling';

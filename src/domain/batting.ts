@@ -15,7 +15,7 @@ export interface GamesSummary {
     batting: BattingLine;
 }
 
-const BASE_HITS: readonly PlateResult[] = ['single', 'double', 'triple', 'homeRun'];
+export const BASE_HITS: readonly PlateResult[] = ['single', 'double', 'triple', 'homeRun'];
 const NOT_AT_BATS: readonly PlateResult[] = ['walk', 'hitByPitch', 'sacrifice'];
 
 export const isBaseHit = (result: PlateResult): boolean => BASE_HITS.includes(result);
@@ -36,10 +36,19 @@ export function battingLine(appearances: readonly { result: PlateResult }[]): Ba
 }
 
 /** Rounded half up in integers: 23 for 80 is .288, where `toFixed` gives .287. */
-export function battingAverage({ hits, atBats }: Pick<BattingLine, 'hits' | 'atBats'>): string {
-    if (atBats === 0) return '---';
-    const thousandths = Math.floor((hits * 2000 + atBats) / (atBats * 2));
+export function averageInThousandths({ hits, atBats }: Pick<BattingLine, 'hits' | 'atBats'>): number {
+    return Math.floor((hits * 2000 + atBats) / (atBats * 2));
+}
+
+export function battingAverage(line: Pick<BattingLine, 'hits' | 'atBats'>): string {
+    if (line.atBats === 0) return '---';
+    const thousandths = averageInThousandths(line);
     return thousandths === 1000 ? '1.000' : `.${String(thousandths).padStart(3, '0')}`;
+}
+
+/** The part of all plate appearances that ended this way, 0 to 1. */
+export function resultShare({ byResult, plateAppearances }: BattingLine, result: PlateResult): number {
+    return plateAppearances === 0 ? 0 : byResult[result] / plateAppearances;
 }
 
 export function summariseGames(games: readonly Game[]): GamesSummary {

@@ -1,0 +1,1 @@
+export { GameEditScreen as default } from '../src/components/games';

@@ -1,0 +1,1 @@
+export { JournalEditScreen as default } from '../src/components/journal';

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { GameLine } from './GameLine';
+import { battingAverage, summariseGames } from '../../domain/batting';
+import { type GameFilter, gamesOf, type MonthOfGames, type NumberedGame } from '../../domain/gameList';
+import { useAppSelector } from '../../hooks/store';
+import { useWording } from '../../hooks/useWording';
+import { selectGamesByMonth } from '../../state/games/selectors';
+import { radius, size, space, themedStyles } from '../../styles';
+import { AppButton, AppText, BlankSlate, GroupedRow, Heading, KIND_ICONS } from '../common';
+
+interface GameListProps {
+    filter: GameFilter;
+    header?: ReactElement;
+    footer?: ReactElement;
+}
+
+/** One of a month's games or, without one, the month's heading. */
+interface Row {
+    section: MonthOfGames;
+    line?: NumberedGame;
+}
+
+const rowsOf = (section: MonthOfGames): Row[] => [{ section }, ...section.games.map((line) => ({ section, line }))];
+const typeOf = ({ line }: Row): string => (line ? 'game' : 'month');
+const keyOf = (row: Row): string => `${typeOf(row)}:${row.line?.game.id ?? row.section.month}`;
+
+// By default the list holds its rows still, which would leave a new game out of sight above them.
+const FOLLOW_NEW_ROWS = { disabled: true };
+
+function MonthHeading({ section }: Row): ReactElement {
+    const { t, date } = useWording();
+    const styles = useStyles();
+    const { outcomes, batting } = summariseGames(gamesOf(section));
+    const totals = (
+        <AppText variant="bodySmall" tone="muted">
+            {`${t('baseball.winLossTie', outcomes)} · ${t('baseball.stat.average')} ${battingAverage(batting)}`}
+        </AppText>
+    );
+    return (
+        <View style={styles.month} testID={`games-month-${section.month}`}>
+            <Heading title={date(section.month, 'month')} aside={totals} />
+        </View>
+    );
+}
+
+function renderRow({ item: { section, line } }: { item: Row }): ReactElement {
+    if (!line) return <MonthHeading section={section} />;
+    return (
+        <GroupedRow isFirst={line === section.games[0]} isLast={line === section.games.at(-1)}>
+            <GameLine {...line} showsDate />
+        </GroupedRow>
+    );
+}
+
+export function GameList({ filter, header, footer }: GameListProps): ReactElement {
+    const { t } = useWording();
+    const styles = useStyles();
+    const sections = useAppSelector((state) => selectGamesByMonth(state, filter));
+    const rows = useMemo(() => sections.flatMap(rowsOf), [sections]);
+
+    // A new game starts as the type on show, so that the filter does not hide it once saved.
+    const add = (): void => router.navigate({ pathname: '/game', params: filter === 'all' ? {} : { type: filter } });
+    const addButton = <AppButton look="amber" icon="plus" label={t('games.add')} onPress={add} testID="new-game" />;
+
+    return (
+        <View style={styles.pane}>
+            <FlashList
+                data={rows}
+                renderItem={renderRow}
+                keyExtractor={keyOf}
+                getItemType={typeOf}
+                maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+                ListHeaderComponent={header}
+                ListHeaderComponentStyle={styles.block}
+                ListEmptyComponent={
+                    <View style={styles.block}>
+                        <BlankSlate icon={KIND_ICONS.game} title={t(`games.empty.${filter}`)} message={t('games.empty.message')}>
+                            {addButton}
+                        </BlankSlate>
+                    </View>
+                }
+                ListFooterComponent={footer}
+                ListFooterComponentStyle={styles.block}
+                contentContainerStyle={styles.content}
+                testID="games-list"
+            />
+            {rows.length > 0 && <View style={styles.floating}>{addButton}</View>}
+        </View>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    pane: { flex: 1 },
+    content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: size.button + 2 * space.lg },
+    block: { paddingTop: space.md, gap: space.md },
+    month: { paddingTop: space.md, paddingBottom: space.sm },
+    floating: {
+        position: 'absolute',
+        right: space.lg,
+        bottom: space.lg,
+        borderRadius: radius.md,
+        boxShadow: `0 3px 10px ${palette.backdrop}40`,
+    },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BASE_HITS, battingAverage, type GamesSummary } from '../../domain/batting';
+import { useWording } from '../../hooks/useWording';
+import { board } from '../../styles';
+import { FigureStrip, type LabelledFigure, Panel } from '../common';
+
+export function SummaryBoard({ summary: { played, outcomes, batting } }: { summary: GamesSummary }): ReactElement {
+    const { t, number } = useWording();
+    const headline: LabelledFigure[] = [
+        { label: t('baseball.stat.average'), value: battingAverage(batting), size: 48, tone: 'gold', testID: 'games-avg' },
+        { label: t('baseball.stat.games'), value: number(played), testID: 'games-played' },
+        { label: t('baseball.stat.winLossTie'), value: t('baseball.winLossTie', outcomes), testID: 'games-record' },
+        { label: t('baseball.stat.hits'), value: number(batting.hits), testID: 'games-hits' },
+    ];
+    const detail: LabelledFigure[] = [
+        { label: t('baseball.stat.atBats'), value: number(batting.atBats), testID: 'games-at-bats' },
+        ...BASE_HITS.map((hit) => ({
+            label: t(`games.resultShort.${hit}`),
+            value: number(batting.byResult[hit]),
+            testID: `games-${hit}`,
+        })),
+    ];
+    return (
+        <Panel navy>
+            <FigureStrip onNavy figures={headline} />
+            <View style={styles.rule} />
+            <FigureStrip onNavy figures={detail.map((figure) => ({ ...figure, size: 22 }))} />
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    rule: { height: 1, backgroundColor: board.track },
+});

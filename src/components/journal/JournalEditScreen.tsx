@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { MoodScale } from './MoodScale';
+import { journalDraft, journalSchema, toJournalEntry } from '../../domain/journalForm';
+import { LIMITS } from '../../domain/limits';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
+import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
+import { useWording } from '../../hooks/useWording';
+import { usePalette } from '../../styles';
+import { DateField, Icon, MissingRecord, RowGroup, SwitchRow, TextField } from '../common';
+import { EditorPage } from '../editor';
+
+const REFLECTIONS = ['wentWell', 'noticed', 'nextFocus'] as const;
+
+function JournalForm({ route }: { route: RecordRoute<'journalEntries'> }): ReactElement {
+    const { t } = useWording();
+    const { amber } = usePalette().tint;
+    const { control, submit, remove } = useRecordEditor(route, {
+        schemaFor: journalSchema,
+        defaultValues: journalDraft(route.date, route.record),
+        toRecord: toJournalEntry,
+        words: { saved: t('journal.saved'), deleteTitle: t('journal.deleteTitle'), deleteMessage: t('journal.deleteMessage') },
+    });
+
+    return (
+        <EditorPage name="journal" title={t('journal.title')} onSave={submit} onDelete={remove}>
+            <DateField control={control} name="date" label={t('common.date')} />
+            <TextField
+                control={control}
+                name="note"
+                label={t('baseball.journalField.note')}
+                placeholder={t('journal.prompt.note')}
+                limit={LIMITS.noteLength}
+                multiline
+                autoFocus={!route.record}
+                testID="journal-note"
+            />
+            <Controller
+                control={control}
+                name="mood"
+                render={({ field }) => <MoodScale value={field.value} onChange={field.onChange} />}
+            />
+            {REFLECTIONS.map((name) => (
+                <TextField
+                    key={name}
+                    control={control}
+                    name={name}
+                    label={t(`baseball.journalField.${name}`)}
+                    placeholder={t(`journal.prompt.${name}`)}
+                    limit={LIMITS.reflectionLength}
+                    multiline
+                    testID={`journal-${name}`}
+                />
+            ))}
+            <Controller
+                control={control}
+                name="remindNext"
+                render={({ field }) => (
+                    <RowGroup style={field.value && { backgroundColor: amber.fill, borderColor: amber.border }}>
+                        <SwitchRow
+                            title={t('journal.remindNext')}
+                            subtitle={t('journal.remindNextHint')}
+                            leading={<Icon name="crosshairs" color={amber.text} />}
+                            value={field.value}
+                            onChange={field.onChange}
+                            testID="journal-remind"
+                        />
+                    </RowGroup>
+                )}
+            />
+        </EditorPage>
+    );
+}
+
+export function JournalEditScreen(): ReactElement {
+    const { t } = useWording();
+    const route = useRecordRoute('journalEntries');
+    return route ? <JournalForm route={route} /> : <MissingRecord title={t('journal.title')} />;
+}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -22,11 +22,12 @@ interface DateBoxProps {
     value: DateKey;
     onChange(date: DateKey): void;
     invalid?: boolean;
+    ref?: Ref<View>;
     testID?: string;
 }
 
 /** Opens a calendar that offers today and earlier. */
-export function DateBox({ label, value, onChange, invalid, testID = 'date-field' }: DateBoxProps): ReactElement {
+export function DateBox({ label, value, onChange, invalid, ref, testID = 'date-field' }: DateBoxProps): ReactElement {
     const { t, date, language } = useWording();
     const { control } = useFieldStyles();
     const today = useAppSelector(selectToday);
@@ -44,7 +45,7 @@ export function DateBox({ label, value, onChange, invalid, testID = 'date-field'
 
     return (
         <FieldFrame label={label} invalid={invalid}>
-            <TouchableRipple role="button" aria-label={`${label}: ${shown}`} onPress={open} testID={testID}>
+            <TouchableRipple ref={ref} role="button" aria-label={`${label}: ${shown}`} onPress={open} testID={testID}>
                 <View style={[control, styles.row]}>
                     <AppText variant="bodyLarge" style={styles.date}>
                         {shown}
@@ -75,10 +76,13 @@ export function DateField<Draft extends FieldValues, Values>({
     name,
     label,
 }: FormFieldProps<Draft, Values>): ReactElement {
-    const { field, fieldState } = useController({ control, name });
+    const {
+        field: { ref, value, onChange },
+        fieldState,
+    } = useController({ control, name });
     return (
         <View style={styles.field}>
-            <DateBox label={label} value={field.value} onChange={field.onChange} invalid={fieldState.invalid} />
+            <DateBox ref={ref} label={label} value={value} onChange={onChange} invalid={fieldState.invalid} />
             <FieldProblemText problem={fieldState.error?.message} />
         </View>
     );

@@ -8,6 +8,8 @@ import { space } from '../../styles';
 export interface LabelledFigure {
     label: string;
     value: string;
+    /** What a screen reader says, where the figure is not read as it is written. */
+    spoken?: string;
     size?: number;
     tone?: Tone;
     testID?: string;
@@ -21,8 +23,8 @@ interface FigureStripProps {
 export function FigureStrip({ figures, onNavy }: FigureStripProps): ReactElement {
     return (
         <View style={styles.strip}>
-            {figures.map(({ label, value, size = 28, tone = onNavy ? 'chalk' : 'text', testID }) => (
-                <View key={label} accessible style={styles.cell}>
+            {figures.map(({ label, value, spoken = value, size = 28, tone = onNavy ? 'chalk' : 'text', testID }) => (
+                <View key={label} accessible role="group" aria-label={`${label} ${spoken}`} style={styles.cell}>
                     <Figure size={size} tone={tone} testID={testID}>
                         {value}
                     </Figure>

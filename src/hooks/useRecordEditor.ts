@@ -1,4 +1,5 @@
-import type { DefaultValues, FieldValues } from 'react-hook-form';
+import { useEffect } from 'react';
+import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { showNotice } from './notices';
@@ -27,7 +28,7 @@ export type RecordEditor<Draft extends FieldValues, Values> = EditorForm<Draft, 
 
 /** The form that adds, changes, moves or deletes one dated record. */
 export function useRecordEditor<List extends RecordList, Draft extends FieldValues, Values>(
-    { list, record: before }: RecordRoute<List>,
+    { list, date, record: before }: RecordRoute<List>,
     { schemaFor, defaultValues, toRecord, words }: RecordEditorOptions<List, Draft, Values>
 ): RecordEditor<Draft, Values> {
     const { t } = useWording();
@@ -35,10 +36,11 @@ export function useRecordEditor<List extends RecordList, Draft extends FieldValu
     const dispatch = useAppDispatch();
     const ask = useAsk();
     const today = useAppSelector(selectToday);
+    // A record made in another time zone may be dated after today, and may keep that date.
+    const latestDate = before && date > today ? date : today;
 
     const form = useEditorForm({
-        // A record made in another time zone may be dated after today, and may keep that date.
-        schema: schemaFor(before && before.date > today ? before.date : today),
+        schema: schemaFor(latestDate),
         defaultValues,
         async save(values) {
             const record = toRecord(before?.id ?? device.uuid(), values, before);
@@ -48,11 +50,17 @@ export function useRecordEditor<List extends RecordList, Draft extends FieldValu
         },
     });
 
-    async function remove({ id, date }: RecordIn<List>): Promise<void> {
+    // Only a link can bring a future date. Say so before anything is typed.
+    const { trigger } = form;
+    useEffect(() => {
+        if (date > latestDate) void trigger('date' as Path<Draft>);
+    }, [date, latestDate, trigger]);
+
+    async function remove(id: string): Promise<void> {
         const question = { title: words.deleteTitle, message: words.deleteMessage, acceptLabel: t('common.delete') };
         if (!(await ask({ ...question, destructive: true }))) return;
         if (await dispatch(deleteRecord({ list, date, id }))) form.leave();
     }
 
-    return { ...form, remove: before && (() => remove(before)) };
+    return { ...form, remove: before && (() => remove(before.id)) };
 }

@@ -30,7 +30,7 @@ export function GamesScreen(): ReactElement {
     }));
     const totals = (
         <>
-            <Segments options={filters} value={filter} onChange={setFilter} />
+            <Segments<GameFilter> options={filters} value={filter} onChange={setFilter} />
             <SummaryBoard summary={summary} />
         </>
     );

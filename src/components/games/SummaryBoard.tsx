@@ -3,13 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { BASE_HITS, battingAverage, type GamesSummary } from '../../domain/batting';
 import { useWording } from '../../hooks/useWording';
+import { spokenAverage } from '../../i18n/gameWording';
 import { board } from '../../styles';
 import { FigureStrip, type LabelledFigure, Panel } from '../common';
 
 export function SummaryBoard({ summary: { played, outcomes, batting } }: { summary: GamesSummary }): ReactElement {
-    const { t, number } = useWording();
+    const wording = useWording();
+    const { t, number } = wording;
     const headline: LabelledFigure[] = [
-        { label: t('baseball.stat.average'), value: battingAverage(batting), size: 48, tone: 'gold', testID: 'games-avg' },
+        {
+            label: t('baseball.stat.average'),
+            value: battingAverage(batting),
+            spoken: spokenAverage(wording, batting),
+            size: 48,
+            tone: 'gold',
+            testID: 'games-avg',
+        },
         { label: t('baseball.stat.games'), value: number(played), testID: 'games-played' },
         { label: t('baseball.stat.winLossTie'), value: t('baseball.winLossTie', outcomes), testID: 'games-record' },
         { label: t('baseball.stat.hits'), value: number(batting.hits), testID: 'games-hits' },

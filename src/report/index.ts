@@ -1,0 +1,2 @@
+export { paperIn } from './paper';
+export { reportJob } from './reportJob';

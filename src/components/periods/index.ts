@@ -1,0 +1,5 @@
+export { ChartFrame, PLOT_HEIGHT } from './ChartFrame';
+export { Legend, type LegendEntry } from './Legend';
+export { LogSwingsButton } from './LogSwingsButton';
+export { PeriodFigures } from './PeriodFigures';
+export { PeriodKinds, PeriodPicker } from './PeriodPicker';

@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DailyBars } from './DailyBars';
+import { DrillTotalList } from './DrillTotalList';
+import { MonthTotal } from './MonthTotal';
+import { addMonths, monthOf } from '../../domain/dates';
+import { useAppSelector } from '../../hooks/store';
+import { useWording } from '../../hooks/useWording';
+import { selectLastDay, selectMonthProgress } from '../../state/progress/selectors';
+import { selectToday } from '../../state/runtime/selectors';
+import { space } from '../../styles';
+import { AppText, Icon, ListRow, Pager, Panel, Panes, Quantity, RowGroup } from '../common';
+import { LogSwingsButton, PeriodFigures, PLOT_HEIGHT } from '../periods';
+
+export function MonthlyView(): ReactElement {
+    const { t, date } = useWording();
+    // An offset, so the running month turns over with the date.
+    const [offset, setOffset] = useState(0);
+    const month = addMonths(monthOf(useAppSelector(selectToday)), offset);
+    const isLatest = month >= monthOf(useAppSelector(selectLastDay));
+    const progress = useAppSelector((state) => selectMonthProgress(state, month));
+    const { summary } = progress;
+    const monthName = date(month, 'monthName');
+
+    const swings = (
+        <Panel>
+            <View style={styles.pager}>
+                <Pager
+                    previous={{
+                        label: t('progress.month.previous'),
+                        onPress: () => setOffset(offset - 1),
+                        testID: 'month-previous',
+                    }}
+                    next={{
+                        label: t('progress.month.next'),
+                        onPress: () => setOffset(offset + 1),
+                        disabled: isLatest,
+                        testID: 'month-next',
+                    }}
+                >
+                    <AppText variant="titleMedium" role="heading" aria-level={2} aria-live="polite" centered testID="month-name">
+                        {date(month, 'month')}
+                    </AppText>
+                </Pager>
+            </View>
+            <MonthTotal month={month} progress={progress} />
+            {summary.swings > 0 ? (
+                <DailyBars summary={summary} />
+            ) : (
+                <View style={styles.blank}>
+                    <Icon name="chart-bar" size={34} />
+                    <AppText tone="muted" centered>
+                        {t('progress.month.empty', { month: monthName })}
+                    </AppText>
+                    {offset === 0 && <LogSwingsButton />}
+                </View>
+            )}
+        </Panel>
+    );
+
+    const details = (
+        <>
+            <Panel>
+                <PeriodFigures summary={summary} testID="month" />
+            </Panel>
+            {summary.perPracticeDay !== null && (
+                <RowGroup>
+                    <ListRow
+                        accessible
+                        title={t('progress.figure.perPracticeDay')}
+                        trailing={<Quantity value={summary.perPracticeDay} unit="swings" />}
+                        testID="month-average"
+                    />
+                </RowGroup>
+            )}
+            <DrillTotalList
+                title={t('progress.month.drills', { month: monthName })}
+                totals={summary.drills}
+                whenEmpty={t('progress.month.noDrills')}
+            />
+        </>
+    );
+
+    return <Panes first={swings} second={details} />;
+}
+
+const styles = StyleSheet.create({
+    pager: { margin: -10 },
+    blank: { minHeight: PLOT_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: space.md },
+});

@@ -1,0 +1,58 @@
+import { useMemo, useState } from 'react';
+
+import { useAppSelector } from './store';
+import type { Period } from '../domain/dates';
+import { calendarPeriod, type CalendarUnit, cutAt, moveEdge, type PeriodKind } from '../domain/periods';
+import type { DateKey } from '../domain/records';
+import { selectLastDay } from '../state/progress/selectors';
+import { selectToday } from '../state/runtime/selectors';
+
+export interface PeriodControl {
+    kind: PeriodKind;
+    period: Period;
+    isLatest: boolean;
+    step(by: number): void;
+    moveEdge(edge: keyof Period, date: DateKey): void;
+}
+
+export interface PeriodChoice<Name extends string> {
+    kind: PeriodKind;
+    periods: Record<Name, Period>;
+    chooseKind(kind: PeriodKind): void;
+    controlOf(name: Name): PeriodControl;
+}
+
+/** Named periods of one kind. Each starts so many months from the running one, and is held as an offset so that it follows the date. */
+export function usePeriodChoice<Name extends string>(firstOffsets: Record<Name, number>): PeriodChoice<Name> {
+    const today = useAppSelector(selectToday);
+    const lastDay = useAppSelector(selectLastDay);
+    const [unit, setUnit] = useState<CalendarUnit>('month');
+    const [offsets, setOffsets] = useState(firstOffsets);
+    const [ranges, setRanges] = useState<Record<Name, Period> | null>(null);
+
+    const presets = useMemo(() => {
+        const periodAt = (offset: number): Period => cutAt(calendarPeriod(unit, today, offset), lastDay);
+        const entries = Object.entries<number>(offsets).map(([name, offset]) => [name, periodAt(offset)]);
+        return Object.fromEntries(entries) as Record<Name, Period>;
+    }, [unit, offsets, today, lastDay]);
+    const periods = ranges ?? presets;
+    const kind = ranges ? 'custom' : unit;
+
+    return {
+        kind,
+        periods,
+        chooseKind(chosen) {
+            setRanges(chosen === 'custom' ? periods : null);
+            if (chosen === 'custom' || chosen === unit) return;
+            setUnit(chosen);
+            setOffsets(firstOffsets);
+        },
+        controlOf: (name) => ({
+            kind,
+            period: periods[name],
+            isLatest: periods[name].end >= lastDay,
+            step: (by) => setOffsets({ ...offsets, [name]: offsets[name] + by }),
+            moveEdge: (edge, date) => setRanges({ ...periods, [name]: moveEdge(periods[name], edge, date) }),
+        }),
+    };
+}

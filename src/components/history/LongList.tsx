@@ -1,0 +1,39 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+
+type LongListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'onScroll' | 'initialScrollIndex'> & { data: readonly Item[] };
+
+// Otherwise the list follows a row that survives a new filter, and scrolls the filter away.
+const STAY_PUT = { disabled: true };
+
+/**
+ * A FlashList that can be hidden. In a hidden tab FlashList stops following its data, and throws if the data then shrinks.
+ * Under another screen in a browser it measures every row as zero and mounts them all.
+ * So each time it is shown it starts afresh, from the row that was at the top.
+ */
+export function LongList<Item>(props: LongListProps<Item>): ReactElement | null {
+    const hasSize = useIsFocused() || Platform.OS !== 'web';
+    const list = useRef<FlashListRef<Item>>(null);
+    const topRow = useRef(0);
+    const [start, setStart] = useState({ showing: 0, row: 0 });
+
+    useEffect(() => {
+        const startAfresh = (): void => setStart(({ showing }) => ({ showing: showing + 1, row: topRow.current }));
+        return hasSize ? startAfresh : undefined;
+    }, [hasSize]);
+
+    if (!hasSize) return null;
+    const lastRow = Math.max(0, props.data.length - 1);
+    return (
+        <FlashList
+            key={start.showing}
+            ref={list}
+            initialScrollIndex={start.row > 0 ? Math.min(start.row, lastRow) : undefined}
+            onScroll={() => (topRow.current = list.current?.getFirstVisibleIndex() ?? topRow.current)}
+            maintainVisibleContentPosition={STAY_PUT}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DottedCell } from './DottedCell';
+import { addMonths } from '../../domain/dates';
+import { januaryOf, kindsIn, monthsOfYear } from '../../domain/history';
+import type { MonthKey } from '../../domain/records';
+import { useAppSelector } from '../../hooks/store';
+import { useWording } from '../../hooks/useWording';
+import { selectMonthPage } from '../../state/history/selectors';
+import { space } from '../../styles';
+import { AppButton, AppDialog, AppText, Pager } from '../common';
+
+interface MonthJumpDialogProps {
+    current: MonthKey;
+    last: MonthKey;
+    onPick(month: MonthKey): void;
+    onClose(): void;
+}
+
+type MonthCellProps = Omit<MonthJumpDialogProps, 'onClose'> & { month: MonthKey };
+
+function MonthCell({ month, current, last, onPick }: MonthCellProps): ReactElement {
+    const { date } = useWording();
+    const kinds = useAppSelector((state) => kindsIn(selectMonthPage(state, month)));
+    return (
+        <View style={styles.month}>
+            <DottedCell
+                text={date(month, 'monthShort')}
+                spokenName={date(month, 'month')}
+                kinds={kinds}
+                selected={month === current}
+                disabled={month > last}
+                onPress={() => onPick(month)}
+                testID={`jump-${month}`}
+            />
+        </View>
+    );
+}
+
+export function MonthJumpDialog({ onClose, ...choice }: MonthJumpDialogProps): ReactElement {
+    const { t, date } = useWording();
+    const [january, setJanuary] = useState(januaryOf(choice.current));
+    const nextJanuary = addMonths(january, 12);
+    return (
+        <AppDialog
+            title={t('history.calendar.jump')}
+            onDismiss={onClose}
+            actions={<AppButton grow look="outline" label={t('common.cancel')} onPress={onClose} />}
+        >
+            <Pager
+                previous={{
+                    label: t('history.calendar.previousYear'),
+                    onPress: () => setJanuary(addMonths(january, -12)),
+                    testID: 'jump-previous-year',
+                }}
+                next={{
+                    label: t('history.calendar.nextYear'),
+                    onPress: () => setJanuary(nextJanuary),
+                    disabled: nextJanuary > choice.last,
+                    testID: 'jump-next-year',
+                }}
+            >
+                <AppText variant="titleMedium" aria-live="polite">
+                    {date(january, 'year')}
+                </AppText>
+            </Pager>
+            <View style={styles.months}>
+                {monthsOfYear(january).map((month) => (
+                    <MonthCell key={month} month={month} {...choice} />
+                ))}
+            </View>
+        </AppDialog>
+    );
+}
+
+const styles = StyleSheet.create({
+    months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
+    month: { width: '25%' },
+});

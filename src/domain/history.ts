@@ -1,0 +1,74 @@
+import { addMonths, isDateKey, monthOf } from './dates';
+import { dayAt, daysNewestFirst, daysOf, findRecord, hasRecord, holdsKind, type RecordList, swingsOn } from './days';
+import type { DayLog, MonthPage, Months } from './document';
+import { memoByIdentity } from './memo';
+import {
+    type DateKey,
+    type DrillEntry,
+    type Game,
+    type JournalEntry,
+    type MonthKey,
+    RECORD_KINDS,
+    type RecordKind,
+} from './records';
+
+/** One line of History. A day has at most one of swings and one of rest, so their id is the date. */
+export type HistoryRecord = { id: string; date: DateKey } & (
+    | { kind: 'swings'; total: number }
+    | { kind: 'drill'; entry: DrillEntry }
+    | { kind: 'journal'; entry: JournalEntry }
+    | { kind: 'game'; game: Game }
+    | { kind: 'rest' }
+);
+
+export const LIST_OF_KIND = {
+    drill: 'drillEntries',
+    journal: 'journalEntries',
+    game: 'games',
+} as const satisfies Partial<Record<RecordKind, RecordList>>;
+
+export const isRecordKind = (value: unknown): value is RecordKind => RECORD_KINDS.some((kind) => kind === value);
+
+/** An id alone is unique only within its kind. */
+export const keyOfRecord = ({ kind, id }: Pick<HistoryRecord, 'kind' | 'id'>): string => `${kind}:${id}`;
+
+/** In the order of the day's dots, then in the order they were entered. */
+export const recordsOn = memoByIdentity((day: DayLog): readonly HistoryRecord[] => {
+    const { date } = day;
+    const records: HistoryRecord[] = [];
+    if (holdsKind(day, 'swings')) records.push({ kind: 'swings', id: date, date, total: swingsOn(day) });
+    for (const entry of day.drillEntries) records.push({ kind: 'drill', id: entry.id, date, entry });
+    for (const entry of day.journalEntries) records.push({ kind: 'journal', id: entry.id, date, entry });
+    for (const game of day.games) records.push({ kind: 'game', id: game.id, date, game });
+    if (holdsKind(day, 'rest')) records.push({ kind: 'rest', id: date, date });
+    return records;
+});
+
+export function findHistoryRecord(months: Months, kind: RecordKind, id: string): HistoryRecord | undefined {
+    const date = kind === 'swings' || kind === 'rest' ? id : findRecord(months, LIST_OF_KIND[kind], id)?.date;
+    const day = isDateKey(date) ? dayAt(months, date) : undefined;
+    return day && recordsOn(day).find((record) => record.kind === kind && record.id === id);
+}
+
+export const countRecordsIn = (page: MonthPage, kind: RecordKind): number =>
+    daysOf(page)
+        .flatMap(recordsOn)
+        .filter((record) => record.kind === kind).length;
+
+export const kindsIn = memoByIdentity((page: MonthPage): readonly RecordKind[] =>
+    RECORD_KINDS.filter((kind) => daysOf(page).some((day) => holdsKind(day, kind)))
+);
+
+/** This month, or a later one if a backup from another time zone brought records dated in it. */
+export function lastCalendarMonth(months: Months, today: DateKey): MonthKey {
+    for (const day of daysNewestFirst(months)) {
+        if (day.date <= today) break;
+        if (hasRecord(day)) return monthOf(day.date);
+    }
+    return monthOf(today);
+}
+
+export const januaryOf = (key: DateKey | MonthKey): MonthKey => `${key.slice(0, 4)}-01`;
+
+export const monthsOfYear = (month: MonthKey): MonthKey[] =>
+    Array.from({ length: 12 }, (_, offset) => addMonths(januaryOf(month), offset));

@@ -1,0 +1,14 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { MonthPage } from '../../domain/document';
+import { lastCalendarMonth } from '../../domain/history';
+import type { MonthKey } from '../../domain/records';
+import { selectMonths } from '../log/selectors';
+import { selectToday } from '../runtime/selectors';
+import type { RootState } from '../types';
+
+const BLANK_PAGE: MonthPage = {};
+
+export const selectMonthPage = (state: RootState, month: MonthKey): MonthPage => selectMonths(state)[month] ?? BLANK_PAGE;
+
+export const selectLastCalendarMonth = createSelector(selectMonths, selectToday, lastCalendarMonth);

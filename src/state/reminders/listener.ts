@@ -1,3 +1,52 @@
-import type { StartListening } from '../types';
+import { isAnyOf } from '@reduxjs/toolkit';
 
-export function syncReminders(_startListening: StartListening): void {}
+import { toDateKey } from '../../domain/dates';
+import { type ReminderNeed, reminderNeed, reminderStep } from '../../domain/reminderNeed';
+import { changeSaved } from '../log/actions';
+import { commitQuietly } from '../log/thunks';
+import { settingsChanged } from '../preferences/slice';
+import { selectIsLogOpen } from '../runtime/selectors';
+import { appResumed, clockRead } from '../runtime/slice';
+import type { AppThunk, StartListening } from '../types';
+import { obstacleChanged } from './slice';
+import { reminderWording } from './thunks';
+
+function rebuild(need: ReminderNeed | null): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { services: { reminders } }) => {
+        if (!need) return reminders.clear();
+        if (await reminders.hasPermission()) {
+            await reminders.scheduleDaily(need.time, { wording: reminderWording(need.language), skippedDates: need.loggedDates });
+            dispatch(obstacleChanged(null));
+        } else {
+            dispatch(obstacleChanged('withdrawn'));
+            await dispatch(commitQuietly(settingsChanged({ reminderOn: false })));
+        }
+    };
+}
+
+/** Keeps the system's reminders in line with the saved log, one step at a time. */
+export function syncReminders(startListening: StartListening): void {
+    let lastNeed: ReminderNeed | null = null;
+    let queue = Promise.resolve();
+
+    function sync(isResume: boolean): AppThunk<Promise<void>> {
+        return async (dispatch, getState, { services, documentStore }) => {
+            if (!selectIsLogOpen(getState())) return;
+            // What is on disk, not on screen: a record that fails to save must cancel nothing.
+            const need = reminderNeed(documentStore.saved(), toDateKey(Date.now()), new Date().getTimezoneOffset());
+            const step = isResume ? 'rebuild' : reminderStep(lastNeed, need);
+            lastNeed = need;
+            if (step === 'rebuild') await dispatch(rebuild(need));
+            if (step === 'cancelToday') await services.reminders.cancelToday();
+        };
+    }
+
+    startListening({
+        matcher: isAnyOf(appResumed, changeSaved, clockRead),
+        effect(action, { dispatch }) {
+            queue = queue
+                .then(() => dispatch(sync(appResumed.match(action))))
+                .catch(() => void dispatch(obstacleChanged('failed')));
+        },
+    });
+}

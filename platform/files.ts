@@ -26,7 +26,8 @@ async function pick(): Promise<PickedFile | null> {
     const asset = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0];
     if (!asset) return null;
     const file = asset.file ?? new File(asset.uri);
-    return { size: file.size, text: async () => new TextDecoder().decode(await file.arrayBuffer()) };
+    // Fatal, so that a file saved in another encoding is refused, not restored with its words garbled.
+    return { size: file.size, text: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer()) };
 }
 
 export const files: Files = { shareJson: Platform.OS === 'web' ? download : share, pick };

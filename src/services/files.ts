@@ -1,6 +1,7 @@
 export interface PickedFile {
     /** In bytes, known without reading the file. */
     size: number;
+    /** Rejects unless the file is UTF-8. */
     text(): Promise<string>;
 }
 

@@ -1,0 +1,2 @@
+export { RestorePrompts } from './RestorePrompts';
+export { SettingsScreen } from './SettingsScreen';

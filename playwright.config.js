@@ -5,6 +5,7 @@ const launchOptions = require('./scripts/chromium');
 module.exports = defineConfig({
     projects: [
         { name: 'browser', testDir: 'test/browser' },
+        { name: 'release', testDir: 'test/release' },
         { name: 'screenshots', testDir: 'scripts' },
     ],
     globalSetup: './test/support/serveDevExport.js',

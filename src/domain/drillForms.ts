@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { DrillChoice, DrillLine } from './drills';
+import { type DrillChoice, type DrillLine, FIRST_AMOUNT, NEW_DRILL_UNIT } from './drills';
 import { amountField, recordDateField, requiredTextField } from './fields';
 import { LIMITS } from './limits';
 import { type DateKey, type Drill, DRILL_UNITS, type DrillUnit } from './records';
@@ -15,7 +15,11 @@ export type EntryDraft = { line: LineDraft; date: DateKey };
 export type EntryValues = { line: DrillLine; date: DateKey };
 export type DrillDraft = Omit<Drill, 'id'>;
 
-export const draftOfLine = (line: DrillLine): LineDraft => ({ ...line, amount: String(line.amount), isBeingNamed: line.name === '' });
+export const draftOfLine = (line: DrillLine): LineDraft => ({ ...line, amount: String(line.amount), isBeingNamed: false });
+
+export function draftOfNewDrill(name: string): LineDraft {
+    return { drillId: null, name, unit: NEW_DRILL_UNIT, amount: String(FIRST_AMOUNT), isBeingNamed: true };
+}
 
 export const nameField = requiredTextField(LIMITS.nameLength);
 
@@ -28,7 +32,11 @@ const lineIn = (unit: DrillUnit) =>
         isBeingNamed: z.boolean(),
     });
 
-export const lineSchema: z.ZodType<DrillLine, LineDraft> = z.discriminatedUnion('unit', [lineIn('reps'), lineIn('minutes'), lineIn('balls')]);
+export const lineSchema: z.ZodType<DrillLine, LineDraft> = z.discriminatedUnion('unit', [
+    lineIn('reps'),
+    lineIn('minutes'),
+    lineIn('balls'),
+]);
 
 export const entrySchema = (today: DateKey): z.ZodType<EntryValues, EntryDraft> =>
     z.object({ line: lineSchema, date: recordDateField(today) });

@@ -6,8 +6,11 @@ import { foldText } from './typedText';
 
 export type DrillsById = ReadonlyMap<string, Drill>;
 
+/** What makes two drills the same one to the player. */
+export type DrillName = Pick<Drill, 'name' | 'unit'>;
+
 /** A drill as a form holds it. One without an id is created by the save that first uses it. */
-export interface DrillChoice extends Pick<Drill, 'name' | 'unit'> {
+export interface DrillChoice extends DrillName {
     drillId: string | null;
 }
 
@@ -41,7 +44,7 @@ export const amountStep = (amount: number): number => (amount < 10 ? 1 : 5);
 
 export const lineOf = ({ id, name, unit }: Drill, amount: number): DrillLine => ({ drillId: id, name, unit, amount });
 
-export function findNamesake(drills: readonly Drill[], { name, unit }: Pick<Drill, 'name' | 'unit'>): Drill | undefined {
+export function findNamesake<Named extends DrillName>(drills: readonly Named[], { name, unit }: DrillName): Named | undefined {
     const folded = foldText(name);
     return drills.find((drill) => drill.unit === unit && foldText(drill.name) === folded);
 }

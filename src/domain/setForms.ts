@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { type LineDraft, lineSchema, nameField } from './drillForms';
-import type { DrillLine, DrillsById } from './drills';
+import { draftOfLine, type LineDraft, lineSchema, nameField } from './drillForms';
+import { type DrillLine, type DrillsById, lineOf } from './drills';
 import { amountField, batchField, type FieldProblem, isBatch, recordDateField } from './fields';
 import { type DateKey, DRILL_UNITS, type DrillUnit, type PracticeSet } from './records';
 import { isEmptyRun, type SetRun, usualRun } from './sets';
@@ -27,6 +27,14 @@ export const setSchema: z.ZodType<SetValues, SetDraft> = z
         lines: z.array(lineSchema),
     })
     .refine(({ swings, lines }) => swings !== 0 || lines.length > 0, { path: ['lines'] });
+
+export function draftOfSet({ name, swings = 0, items }: Omit<PracticeSet, 'id' | 'order'>, drills: DrillsById): SetDraft {
+    const lines = items.flatMap(({ drillId, defaultAmount }) => {
+        const drill = drills.get(drillId);
+        return drill ? [draftOfLine(lineOf(drill, defaultAmount))] : [];
+    });
+    return { name, swings: String(swings), lines };
+}
 
 // An unticked part is not logged, so whatever its field holds is no reason to refuse the rest.
 const partSchema = z

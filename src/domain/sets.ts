@@ -1,6 +1,7 @@
+import type { DayLog } from './document';
 import type { DrillsById } from './drills';
 import { LIMITS } from './limits';
-import type { DrillEntry, PracticeSet } from './records';
+import type { DrillEntry, PracticeSet, PracticeSetItem } from './records';
 import { lengthOf } from './typedText';
 
 /** One performance of a set. `amounts` follows the set's items; null is a part that was skipped. */
@@ -46,6 +47,10 @@ export function withRunAsDefaults(set: PracticeSet, { swings, amounts }: SetRun)
     const items = set.items.map((item, index) => ({ ...item, defaultAmount: amounts[index] ?? item.defaultAmount }));
     return { ...set, items, ...(swings !== null && { swings }) };
 }
+
+/** One item for each entry, so that logging the set repeats the day's drills. */
+export const itemsOfDay = ({ drillEntries }: DayLog): PracticeSetItem[] =>
+    drillEntries.map(({ drillId, amount }) => ({ drillId, defaultAmount: amount }));
 
 /** The name gives way, so that the copy can be saved as it is offered. */
 export function nameOfCopy(name: string, suffix: string): string {

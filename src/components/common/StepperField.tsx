@@ -5,47 +5,49 @@ import { TextInput, View } from 'react-native';
 import type { FormFieldProps } from './formField';
 import { IconAction } from './IconAction';
 import { FieldProblemText } from './ProblemText';
+import { steppedFrom, type StepRange } from '../../domain/stepping';
 import { parseTypedNumber } from '../../domain/typedText';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
 import { font, radius, size, space, themedStyles, usePalette } from '../../styles';
 
-interface StepperFieldProps<Draft extends FieldValues, Values> extends FormFieldProps<Draft, Values> {
-    step: number;
-    min: number;
-    max: number;
+export interface StepperFieldProps<Draft extends FieldValues, Values> extends FormFieldProps<Draft, Values>, StepRange {
     decimal?: boolean;
     disabled?: boolean;
     /** The visible label, drawn before the stepper. `label` is the spoken one. */
     children?: ReactNode;
+    /** With less room than this for the visible label, the stepper moves below it. */
+    captionWidth?: number;
     onSubmit?(): void;
     testID?: string;
 }
 
 /** A number that can be stepped or typed. The draft keeps it as text, so nothing typed is rewritten. */
 export function StepperField<Draft extends FieldValues, Values>(props: StepperFieldProps<Draft, Values>): ReactElement {
-    const { control, name, label, step, min, max, decimal, disabled, children, onSubmit, testID } = props;
+    const { control, name, label, min, max, decimal, disabled, children, captionWidth = 0, onSubmit, testID } = props;
     const { t } = useWording();
     const styles = useStyles();
     const palette = usePalette();
+    const { fontScale } = useFormFactor();
     const {
         field: { ref, value, onChange },
         fieldState,
     } = useController({ control, name });
     const current = parseTypedNumber(value);
-    const stepBy = (change: number): void =>
-        onChange(String(Math.min(max, Math.max(min, Number(((current ?? 0) + change).toFixed(1))))));
+    const step = (direction: 1 | -1): void => onChange(String(steppedFrom(current ?? 0, direction, props)));
+    const problem = disabled ? undefined : fieldState.error?.message;
 
     return (
         <View style={styles.field}>
-            <View style={styles.row}>
-                {children ? <View style={styles.caption}>{children}</View> : null}
+            <View style={[styles.row, children ? styles.captioned : null]}>
+                {children ? <View style={[styles.caption, { flexBasis: captionWidth * fontScale }]}>{children}</View> : null}
                 <View style={styles.stepper}>
                     <IconAction
                         filled
                         icon="minus"
                         label={t('common.decrease', { label })}
                         disabled={disabled || (current !== null && current <= min)}
-                        onPress={() => stepBy(-step)}
+                        onPress={() => step(-1)}
                     />
                     <TextInput
                         ref={ref}
@@ -53,7 +55,7 @@ export function StepperField<Draft extends FieldValues, Values>(props: StepperFi
                         onChangeText={onChange}
                         onSubmitEditing={onSubmit}
                         aria-label={label}
-                        aria-invalid={fieldState.invalid}
+                        aria-invalid={problem !== undefined}
                         aria-disabled={disabled}
                         readOnly={disabled}
                         inputMode={decimal ? 'decimal' : 'numeric'}
@@ -63,18 +65,18 @@ export function StepperField<Draft extends FieldValues, Values>(props: StepperFi
                         selectTextOnFocus
                         maxFontSizeMultiplier={1.1}
                         testID={testID}
-                        style={[styles.input, fieldState.invalid && styles.invalid, disabled && styles.disabled]}
+                        style={[styles.input, problem !== undefined && styles.invalid, disabled && styles.disabled]}
                     />
                     <IconAction
                         filled
                         icon="plus"
                         label={t('common.increase', { label })}
                         disabled={disabled || (current !== null && current >= max)}
-                        onPress={() => stepBy(step)}
+                        onPress={() => step(1)}
                     />
                 </View>
             </View>
-            <FieldProblemText problem={fieldState.error?.message} />
+            <FieldProblemText problem={problem} />
         </View>
     );
 }
@@ -82,7 +84,8 @@ export function StepperField<Draft extends FieldValues, Values>(props: StepperFi
 const useStyles = themedStyles((palette) => ({
     field: { gap: space.xs },
     row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
-    caption: { flex: 1 },
+    captioned: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+    caption: { flexGrow: 1, flexShrink: 1 },
     stepper: { flexDirection: 'row', alignItems: 'center', gap: 2 },
     input: {
         width: 64,

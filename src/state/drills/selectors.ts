@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { lastEntryOf, recentFirst } from '../../domain/drills';
-import type { Drill, DrillEntry } from '../../domain/records';
-import { selectMonths } from '../log/selectors';
+import { recentFirst } from '../../domain/drills';
+import type { DateKey, Drill, DrillEntry } from '../../domain/records';
+import { selectDay, selectMonths } from '../log/selectors';
 import type { RootState } from '../types';
 
 export const selectDrills = (state: RootState): Drill[] => state.log.drills;
@@ -14,6 +14,10 @@ export const selectDrillsById = createSelector(
 
 export const selectDrillUses = createSelector(selectDrills, selectMonths, recentFirst);
 
-export function selectLastEntry(state: RootState, drillId: string | null): DrillEntry | undefined {
-    return drillId === null ? undefined : lastEntryOf(selectMonths(state), drillId);
+const NO_ENTRIES: readonly DrillEntry[] = [];
+
+/** Every day without drills gives the same list, so a day's first swing draws none of this again. */
+export function selectDrillEntriesOn(state: RootState, date: DateKey): readonly DrillEntry[] {
+    const { drillEntries } = selectDay(state, date);
+    return drillEntries.length > 0 ? drillEntries : NO_ENTRIES;
 }

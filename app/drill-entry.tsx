@@ -1,0 +1,1 @@
+export { DrillEntryScreen as default } from '../src/components/drills';

@@ -1,0 +1,1 @@
+export { SetEditScreen as default } from '../../src/components/sets';

@@ -1,0 +1,1 @@
+export { LogSetScreen as default } from '../../src/components/sets';

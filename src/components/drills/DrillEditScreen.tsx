@@ -1,0 +1,68 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { DrillNameField, UnitField } from './NewDrillFields';
+import type { Drill } from '../../domain/records';
+import { useDrillEditor } from '../../hooks/useDrillEditor';
+import { useOpeningValue } from '../../hooks/useOpeningValue';
+import { useWording } from '../../hooks/useWording';
+import { selectDrillsById } from '../../state/drills/selectors';
+import { AppButton, Icon, IconAction, ListRow, MissingRecord, Page, ProblemText, RowGroup, SwitchRow } from '../common';
+
+function DrillForm({ drill, suggestedName }: { drill: Drill | undefined; suggestedName: string }): ReactElement {
+    const { t } = useWording();
+    const { control, submit, remove, isInUse, rival } = useDrillEditor(drill, suggestedName);
+    const { value: archived, onChange: setArchived } = useController({ control, name: 'archived' }).field;
+    return (
+        <Page
+            title={t(drill ? 'drills.editor.title' : 'drills.new')}
+            actions={
+                remove && (
+                    <IconAction
+                        icon="trash-can-outline"
+                        tone="chalk"
+                        label={t('common.delete')}
+                        onPress={remove}
+                        testID="delete-drill"
+                    />
+                )
+            }
+            footer={<AppButton label={t('common.save')} onPress={submit} testID="save-drill" />}
+        >
+            <DrillNameField control={control} name="name" autoFocus={!drill} onSubmitEditing={drill && submit} />
+            {rival && <ProblemText>{t('drills.editor.nameTaken', { name: rival.name })}</ProblemText>}
+            {drill && isInUse ? (
+                <RowGroup>
+                    <ListRow
+                        title={t(`drills.units.${drill.unit}`)}
+                        subtitle={t('drills.editor.inUse')}
+                        leading={<Icon name="lock-outline" />}
+                    />
+                </RowGroup>
+            ) : (
+                <UnitField control={control} name="unit" />
+            )}
+            {drill && (
+                <RowGroup>
+                    <SwitchRow
+                        title={t('drills.editor.archive')}
+                        subtitle={t('drills.editor.archiveHint')}
+                        value={archived}
+                        onChange={setArchived}
+                        testID="archive-drill"
+                    />
+                </RowGroup>
+            )}
+        </Page>
+    );
+}
+
+/** The drill of `?id=`, else a new one called `?name=`. */
+export function DrillEditScreen(): ReactElement {
+    const { t } = useWording();
+    const { id, name = '' } = useLocalSearchParams();
+    const drill = useOpeningValue((state) => (typeof id === 'string' ? selectDrillsById(state).get(id) : undefined));
+    if (id !== undefined && !drill) return <MissingRecord title={t('drills.editor.title')} />;
+    return <DrillForm drill={drill} suggestedName={String(name)} />;
+}

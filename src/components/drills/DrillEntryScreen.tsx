@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { AmountField } from './AmountField';
+import { DrillPicker, DrillPickerSheet } from './DrillPicker';
+import { NewDrillFields } from './NewDrillFields';
+import { UnitTile } from './UnitTile';
+import type { LineDraft } from '../../domain/drillForms';
+import { useDrillEntryForm } from '../../hooks/useDrillEntryForm';
+import { useLastEntry } from '../../hooks/useLastEntry';
+import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
+import { useWording } from '../../hooks/useWording';
+import { describeUse } from '../../i18n/practiceWording';
+import { AppButton, AppText, DateField, Heading, IconAction, ListRow, MissingRecord, Page, Panel, RowGroup } from '../common';
+
+function DrillEntryForm({ route }: { route: RecordRoute<'drillEntries'> }): ReactElement {
+    const wording = useWording();
+    const { t } = wording;
+    const { control, formState, setValue, submit, remove } = useDrillEntryForm(route);
+    const line = useWatch({ control, name: 'line' });
+    const lastEntry = useLastEntry(line.drillId);
+    const [step, setStep] = useState<'choose' | 'fill' | 'change'>(route.record ? 'fill' : 'choose');
+
+    function pick(picked: LineDraft): void {
+        // Correcting the drill of a logged entry leaves its amount alone.
+        const amount = route.record ? line.amount : picked.amount;
+        setValue('line', { ...picked, amount }, { shouldDirty: route.record !== undefined, shouldValidate: formState.isSubmitted });
+        setStep('fill');
+    }
+
+    if (step === 'choose') {
+        const manage = (): void => router.navigate('/drills');
+        return (
+            <DrillPicker
+                onPick={pick}
+                actions={<AppButton look="onNavy" label={t('sets.manage')} onPress={manage} testID="manage-drills" />}
+            />
+        );
+    }
+
+    const change = (
+        <AppButton look="text" label={t('drills.entry.change')} onPress={() => setStep('change')} testID="change-drill" />
+    );
+    return (
+        <Page
+            title={t(route.record ? 'drills.entry.editTitle' : 'drills.add')}
+            actions={
+                remove && (
+                    <IconAction
+                        icon="trash-can-outline"
+                        tone="chalk"
+                        label={t('common.delete')}
+                        onPress={remove}
+                        testID="delete-record"
+                    />
+                )
+            }
+            footer={<AppButton label={t('common.save')} onPress={submit} testID="save-drill-entry" />}
+            testID="drill-entry"
+        >
+            {line.isBeingNamed ? (
+                <>
+                    <Heading title={t('drills.new')} aside={change} />
+                    <NewDrillFields control={control} namePath="line.name" unitPath="line.unit" />
+                </>
+            ) : (
+                <RowGroup>
+                    <ListRow
+                        title={line.name}
+                        subtitle={route.record ? t(`drills.units.${line.unit}`) : describeUse(wording, line.unit, lastEntry)}
+                        leading={<UnitTile unit={line.unit} />}
+                        aside={change}
+                    />
+                </RowGroup>
+            )}
+            <Panel>
+                <AmountField
+                    control={control}
+                    name="line.amount"
+                    unit={line.unit}
+                    label={t('drills.entry.amount')}
+                    onSubmit={submit}
+                    testID="drill-amount"
+                >
+                    <AppText variant="titleSmall">{t('drills.entry.amount')}</AppText>
+                    <AppText variant="bodySmall" tone="muted">
+                        {t(`drills.units.${line.unit}`)}
+                    </AppText>
+                </AmountField>
+            </Panel>
+            <DateField control={control} name="date" label={t('common.date')} />
+            {step === 'change' && <DrillPickerSheet onPick={pick} onBack={() => setStep('fill')} />}
+        </Page>
+    );
+}
+
+export function DrillEntryScreen(): ReactElement {
+    const { t } = useWording();
+    const route = useRecordRoute('drillEntries');
+    return route ? <DrillEntryForm route={route} /> : <MissingRecord title={t('drills.entry.editTitle')} />;
+}

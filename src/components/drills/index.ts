@@ -1,0 +1,7 @@
+export { AmountField } from './AmountField';
+export { DayDrills } from './DayDrills';
+export { DrillEditScreen } from './DrillEditScreen';
+export { DrillEntryScreen } from './DrillEntryScreen';
+export { DrillPickerSheet } from './DrillPicker';
+export { DrillsScreen } from './DrillsScreen';
+export { NewDrillFields } from './NewDrillFields';

@@ -1,0 +1,4 @@
+export { LogSetScreen } from './LogSetScreen';
+export { QuickSets } from './QuickSets';
+export { SetEditScreen } from './SetEditScreen';
+export { SetsScreen } from './SetsScreen';

@@ -7,7 +7,7 @@ import type { Wording } from '../i18n/wording';
 import { selectAnnouncement } from '../state/runtime/selectors';
 import type { Announcement } from '../state/runtime/slice';
 
-function noticeFor(announcement: Announcement, { t, threshold }: Wording): Notice {
+export function noticeFor(announcement: Announcement, { t, threshold }: Wording): Notice {
     switch (announcement.kind) {
         case 'saveFailed':
             return { kind: 'error', text: t('shell.saveFailed'), detail: t('shell.saveFailedDetail') };

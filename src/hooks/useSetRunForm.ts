@@ -17,5 +17,10 @@ export function useSetRunForm(set: PracticeSet): EditorForm<RunDraft, RunValues>
     const defaultValues = useOpeningValue((state) =>
         draftOfRun(set, selectDrillsById(state), isDateKey(date) ? date : selectLoggingDate(state))
     );
-    return useEditorForm({ schema: runSchema(today), defaultValues, save: useLogSet(set), leaveTo: () => router.dismissTo('/') });
+    return useEditorForm<RunDraft, RunValues>({
+        schema: runSchema(today),
+        defaultValues,
+        save: useLogSet(set),
+        leaveTo: () => router.dismissTo('/'),
+    });
 }

@@ -14,7 +14,7 @@ test('acceptance 3, set limit: New set with 3 free sets shows the Paywall, and a
     await byId(page, 'set-name').fill('Morning swings');
     await expect(page).toHaveURL(/\/sets\/edit/);
     await byId(page, 'set-swings').fill('50');
-    await byId(page, 'save-set').click();
+    await byId(page, 'set-save').click();
     await expect(byId(page, 'set-count')).toHaveText('4 sets');
 });
 
@@ -34,7 +34,7 @@ test('acceptance 4, log from set: a set of 2 drills makes 2 entries dated today'
         await byText(page, name).click();
     }
     await expectAccessible(page);
-    await byId(page, 'save-set').click();
+    await byId(page, 'set-save').click();
     await byId(page, 'choose-set').click();
     await button(page, 'Log 2 drills').click();
     await expect(byText(page, 'Today’s drills')).toBeVisible();

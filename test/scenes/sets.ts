@@ -3,7 +3,7 @@ import { byId } from '../support/browser';
 const SEASON = 'sample=season';
 
 async function archiveFirstDrill(page) {
-    for (const id of ['drill-row', 'archive-drill', 'save-drill']) await byId(page, id).first().click();
+    for (const id of ['drill-row', 'archive-drill', 'drill-save']) await byId(page, id).first().click();
     await byId(page, 'bring-back-drill').scrollIntoViewIfNeeded();
 }
 
@@ -13,7 +13,7 @@ export const scenes = {
     'sets-tools': { url: `/sets?${SEASON}`, taps: ['set-more', 'move-down', 'move-down'] },
     'sets-delete': { url: `/sets?${SEASON}`, taps: ['set-more', 'delete-set'] },
     'sets-edit': { url: `/sets?${SEASON}`, taps: ['edit-set'] },
-    'sets-edit-refused': { url: '/sets/edit', taps: ['save-set'] },
+    'sets-edit-refused': { url: '/sets/edit', taps: ['set-save'] },
     'sets-edit-picker': { url: `/sets?${SEASON}`, taps: ['edit-set', 'add-line'] },
     'sets-edit-new-drill': { url: '/sets/edit', taps: ['add-line', 'new-drill'] },
     'sets-limit': { url: `/sets/edit?${SEASON}`, steps: (page) => byId(page, 'paywall').getByRole('button').first().click() },
@@ -33,7 +33,7 @@ export const scenes = {
     'drills-picker': { url: `/drill-entry?${SEASON}` },
     'drills-no-match': { url: `/drill-entry?${SEASON}`, steps: (page) => byId(page, 'drill-search').fill('Long toss') },
     'drills-entry': { url: `/drill-entry?${SEASON}`, taps: ['drill-option'] },
-    'drills-entry-refused': { url: '/drill-entry', taps: ['new-drill', 'save-drill-entry'] },
+    'drills-entry-refused': { url: '/drill-entry', taps: ['new-drill', 'drill-entry-save'] },
     'drills-entry-edit': { url: `/?${SEASON}`, taps: ['day-drill'] },
     'drills-empty': { url: '/drills' },
     'drills-list': { url: `/drills?${SEASON}`, steps: archiveFirstDrill },

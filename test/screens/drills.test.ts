@@ -20,7 +20,7 @@ describe('Drill Entry', () => {
         await press('add-drill');
         expect(screen.getAllByTestId('starter-drill')).toHaveLength(8);
         await pressText('キャッチボール');
-        await press('save-drill-entry');
+        await press('drill-entry-save');
         expect(app.pathname()).toBe('/');
         expect(screen.getByTestId('day-drill')).toHaveTextContent('キャッチボール15分');
         expect((await stored(app)).drills).toMatchObject([{ name: 'キャッチボール', unit: 'minutes' }]);
@@ -33,7 +33,7 @@ describe('Drill Entry', () => {
         await press(screen.getAllByTestId('drill-option')[0]);
         expect(screen.getByTestId('drill-amount')).toHaveDisplayValue('6');
         await press(screen.getByLabelText('Increase Amount'));
-        await press('save-drill-entry');
+        await press('drill-entry-save');
         expect(entriesIn(await stored(app)).at(-1)).toEqual(['2027-01-05', 'Sprints', 7]);
     });
 
@@ -46,7 +46,7 @@ describe('Drill Entry', () => {
             await type('drill-amount', text);
             expect(screen.getByTestId('drill-amount')).toHaveDisplayValue(text);
         }
-        await press('save-drill-entry');
+        await press('drill-entry-save');
         expect(entriesIn(await stored(app))).toEqual([[TODAY, 'Jog', 7.5]]);
     });
 
@@ -55,7 +55,7 @@ describe('Drill Entry', () => {
         await press('new-drill');
         for (const amount of ['0', '-5', '10,000', 'abc', '', '2.5']) {
             await type('drill-amount', amount);
-            await press('save-drill-entry');
+            await press('drill-entry-save');
             expect(screen.getByText('Enter a whole number from 1 to 9,999.')).toBeVisible();
             expect(screen.getByTestId('drill-amount')).toHaveDisplayValue(amount);
         }
@@ -67,13 +67,13 @@ describe('Drill Entry', () => {
         await type('drill-search', 'Long toss');
         await press('new-drill');
         app.services.storage.isFull = true;
-        await press('save-drill-entry');
+        await press('drill-entry-save');
         expect((await stored(app)).drills).toEqual([]);
 
         await press('back');
         await press('confirm-decline');
         app.services.storage.isFull = false;
-        await press('save-drill-entry');
+        await press('drill-entry-save');
         expect((await stored(app)).drills).toHaveLength(1);
         expect(entriesIn(await stored(app))).toEqual([[TODAY, 'Long toss', 10]]);
     });
@@ -83,7 +83,7 @@ describe('Drill Entry', () => {
         await press('new-drill');
         await type('drill-name', ' ＳＰＲＩＮＴＳ');
         expect(screen.getByText('You already have “Sprints”, so that drill is used.')).toBeVisible();
-        await press('save-drill-entry');
+        await press('drill-entry-save');
         expect(entriesIn(await stored(app))).toEqual([[TODAY, 'Sprints', 10]]);
     });
 
@@ -93,12 +93,12 @@ describe('Drill Entry', () => {
         await type('drill-amount', '12');
         await press('change-drill');
         await pressText('Sprints');
-        await press('save-drill-entry');
+        await press('drill-entry-save');
         expect(screen.getByTestId('day-drill')).toHaveTextContent('Sprints12reps');
 
-        for (const button of ['day-drill', 'delete-drill-entry', 'confirm-decline']) await press(button);
+        for (const button of ['day-drill', 'drill-entry-delete', 'confirm-decline']) await press(button);
         expect(entriesIn(await stored(app))).toHaveLength(1);
-        for (const button of ['delete-drill-entry', 'confirm-accept']) await press(button);
+        for (const button of ['drill-entry-delete', 'confirm-accept']) await press(button);
         expect(app.pathname()).toBe('/');
         expect(entriesIn(await stored(app))).toEqual([]);
     });
@@ -118,18 +118,18 @@ describe('managing drills', () => {
         const app = await launch({ url: '/drills', log: practiceLog(LOGGED_TODAY, { drills, practiceSets: [] }) });
         await pressText('Tee work');
         expect(screen.queryByTestId('drill-unit')).toBeNull();
-        expect(screen.queryByTestId('delete-drill')).toBeNull();
+        expect(screen.queryByTestId('drill-delete')).toBeNull();
         await type('drill-name', 'soft toss');
-        await press('save-drill');
+        await press('drill-save');
         expect(screen.getByText(/You already have “Soft toss” in this unit/)).toBeVisible();
         await type('drill-name', 'High tee');
-        await press('save-drill');
+        await press('drill-save');
         expect(entriesIn(await stored(app))).toEqual([[TODAY, 'High tee', 50]]);
     });
 
     test('an archived drill leaves the picker, stays in the day’s list and can be brought back', async () => {
         await launch({ url: '/drill?id=tee', log: practiceLog(LOGGED_TODAY) });
-        for (const button of ['archive-drill', 'save-drill']) await press(button);
+        for (const button of ['archive-drill', 'drill-save']) await press(button);
         expect(screen.getByTestId('day-drill')).toHaveTextContent(/Tee work/);
         await press('add-drill');
         expect(screen.queryByText('Tee work')).toBeNull();
@@ -141,10 +141,10 @@ describe('managing drills', () => {
         const app = await launch({ url: '/drills', log: practiceLog() });
         await pressText('Sprints');
         await chooseUnit('minutes');
-        await press('save-drill');
+        await press('drill-save');
         expect((await stored(app)).drills[2]).toEqual(drill('sprint', 'Sprints', 'minutes'));
         await pressText('Sprints');
-        for (const button of ['delete-drill', 'confirm-accept']) await press(button);
+        for (const button of ['drill-delete', 'confirm-accept']) await press(button);
         expect(screen.getAllByTestId('drill-row')).toHaveLength(2);
     });
 });

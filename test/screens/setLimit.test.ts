@@ -26,7 +26,7 @@ async function start(setCount, url, taps) {
 async function saveAndCountSets(app) {
     await type('set-name', 'One more');
     await type('set-swings', '50');
-    await press('save-set');
+    await press('set-save');
     return (await readDocument(app.services.storage)).practiceSets.length;
 }
 

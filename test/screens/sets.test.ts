@@ -28,7 +28,9 @@ describe('Log from set', () => {
         ['leaves the set alone', [], 50],
         ['becomes the default when asked', ['make-default'], 55],
     ])('a changed amount is logged without the unticked rows, and %s', async (_, taps, newDefault) => {
-        const app = await launch({ log: withSwings({ '2026-12-30': { drills: [{ drillId: 'tee', amount: 45 }] }, [TODAY]: { swings: 40 } }) });
+        const app = await launch({
+            log: withSwings({ '2026-12-30': { drills: [{ drillId: 'tee', amount: 45 }] }, [TODAY]: { swings: 40 } }),
+        });
         await press('today-set');
         expect(screen.getByText('Last time 45 balls')).toBeVisible();
         expect(screen.getByText('Ring: 40 → 140')).toBeVisible();
@@ -143,12 +145,12 @@ describe('editing sets', () => {
         await press(all('move-up')[1]);
 
         app.services.storage.isFull = true;
-        await press('save-set');
+        await press('set-save');
         expect(await stored(app)).toMatchObject({ drills: [], practiceSets: [] });
         expect(screen.getByTestId('drill-name')).toHaveDisplayValue('Jump rope');
 
         app.services.storage.isFull = false;
-        await press('save-set');
+        await press('set-save');
         expect(screen.getByTestId('set-card')).toHaveTextContent(/^Evening2 drills.*Jump rope 150 repsSoft toss 50 balls/);
         expect(screen.getByTestId('set-count')).toHaveTextContent('1 of 3 free sets');
         expect((await stored(app)).drills).toHaveLength(2);
@@ -158,7 +160,7 @@ describe('editing sets', () => {
         const app = await launch({ url: '/sets/edit?id=set-1', log: practiceLog() });
         await type('set-name', '');
         await type(all('line-amount')[0], '10,000');
-        await press('save-set');
+        await press('set-save');
         expect(screen.getByText('Fill this in to save.')).toBeVisible();
         await press(all('move-down')[0]);
         expect(within(all('set-line')[1]).getByText('Enter a whole number from 1 to 9,999.')).toBeVisible();
@@ -166,10 +168,10 @@ describe('editing sets', () => {
 
         await type('set-name', 'Swings only');
         for (const row of [1, 0]) await press(all('remove-line')[row]);
-        await press('save-set');
+        await press('set-save');
         expect(screen.getByText('Add a drill or some swings to save this set.')).toBeVisible();
         await type('set-swings', '200');
-        await press('save-set');
+        await press('set-save');
         expect((await stored(app)).practiceSets).toEqual([{ id: 'set-1', name: 'Swings only', items: [], swings: 200, order: 0 }]);
     });
 
@@ -184,7 +186,7 @@ describe('editing sets', () => {
         const app = await launch({ log: practiceLog() });
         for (const button of ['quick-log-set', 'manage-sets', 'edit-set']) await press(button);
         await type(all('line-amount')[0], '99');
-        for (const button of ['save-set', 'edit-set', 'delete-set', 'confirm-accept']) await press(button);
+        for (const button of ['set-save', 'edit-set', 'set-delete', 'confirm-accept']) await press(button);
         expect(screen.getByText('No practice sets yet')).toBeOnTheScreen();
         expect(await storedEntries(app)).toEqual(usualOn(TODAY));
     });
@@ -201,7 +203,7 @@ describe('editing sets', () => {
         const app = await launch({ log: practiceLog({ [TODAY]: { drills: [{ drillId: 'stretch', amount: 7.5 }] } }) });
         await press('save-as-set');
         await type('set-name', 'Light day');
-        await press('save-set');
+        await press('set-save');
         expect(all('today-set')[1]).toHaveTextContent(/Light day/);
         expect((await stored(app)).practiceSets[1].items).toEqual([{ drillId: 'stretch', defaultAmount: 7.5 }]);
     });

@@ -21,11 +21,23 @@ interface PageProps {
     footer?: ReactNode;
     /** False when the content is a list that scrolls, and pads, itself. */
     scrolls?: boolean;
+    /** What the back arrow does, if not leave the route. */
+    onBack?(): void;
     children: ReactNode;
     testID?: string;
 }
 
-export function Page({ title, isTab, hasAd, actions, footer, scrolls = true, children, testID }: PageProps): ReactElement {
+export function Page({
+    title,
+    isTab,
+    hasAd,
+    actions,
+    footer,
+    scrolls = true,
+    onBack = goBack,
+    children,
+    testID,
+}: PageProps): ReactElement {
     const { t } = useWording();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -38,7 +50,7 @@ export function Page({ title, isTab, hasAd, actions, footer, scrolls = true, chi
             <View style={[styles.headerGround, sides, { paddingTop: insets.top }]}>
                 <View style={[styles.header, isTab && styles.tabHeader]}>
                     {!isTab && (
-                        <IconAction icon="arrow-left" tone="chalk" label={t('common.back')} onPress={goBack} testID="back" />
+                        <IconAction icon="arrow-left" tone="chalk" label={t('common.back')} onPress={onBack} testID="back" />
                     )}
                     <AppText
                         variant="titleLarge"

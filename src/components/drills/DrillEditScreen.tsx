@@ -8,28 +8,15 @@ import { useDrillEditor } from '../../hooks/useDrillEditor';
 import { useOpeningValue } from '../../hooks/useOpeningValue';
 import { useWording } from '../../hooks/useWording';
 import { selectDrillsById } from '../../state/drills/selectors';
-import { AppButton, Icon, IconAction, ListRow, MissingRecord, Page, ProblemText, RowGroup, SwitchRow } from '../common';
+import { Icon, ListRow, MissingRecord, ProblemText, RowGroup, SwitchRow } from '../common';
+import { EditorPage } from '../editor';
 
 function DrillForm({ drill, suggestedName }: { drill: Drill | undefined; suggestedName: string }): ReactElement {
     const { t } = useWording();
     const { control, submit, remove, isInUse, rival } = useDrillEditor(drill, suggestedName);
     const { value: archived, onChange: setArchived } = useController({ control, name: 'archived' }).field;
     return (
-        <Page
-            title={t(drill ? 'drills.editor.title' : 'drills.new')}
-            actions={
-                remove && (
-                    <IconAction
-                        icon="trash-can-outline"
-                        tone="chalk"
-                        label={t('common.delete')}
-                        onPress={remove}
-                        testID="delete-drill"
-                    />
-                )
-            }
-            footer={<AppButton label={t('common.save')} onPress={submit} testID="save-drill" />}
-        >
+        <EditorPage name="drill" title={t(drill ? 'drills.editor.title' : 'drills.new')} onSave={submit} onDelete={remove}>
             <DrillNameField control={control} name="name" autoFocus={!drill} onSubmitEditing={drill && submit} />
             {rival && <ProblemText>{t('drills.editor.nameTaken', { name: rival.name })}</ProblemText>}
             {drill && isInUse ? (
@@ -54,7 +41,7 @@ function DrillForm({ drill, suggestedName }: { drill: Drill | undefined; suggest
                     />
                 </RowGroup>
             )}
-        </Page>
+        </EditorPage>
     );
 }
 

@@ -12,7 +12,8 @@ import { useLastEntry } from '../../hooks/useLastEntry';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
 import { describeUse } from '../../i18n/practiceWording';
-import { AppButton, AppText, DateField, Heading, IconAction, ListRow, MissingRecord, Page, Panel, RowGroup } from '../common';
+import { AppButton, AppText, DateField, Heading, ListRow, MissingRecord, Panel, RowGroup } from '../common';
+import { EditorPage } from '../editor';
 
 function DrillEntryForm({ route }: { route: RecordRoute<'drillEntries'> }): ReactElement {
     const wording = useWording();
@@ -43,21 +44,11 @@ function DrillEntryForm({ route }: { route: RecordRoute<'drillEntries'> }): Reac
         <AppButton look="text" label={t('drills.entry.change')} onPress={() => setStep('change')} testID="change-drill" />
     );
     return (
-        <Page
+        <EditorPage
+            name="drill-entry"
             title={t(route.record ? 'drills.entry.editTitle' : 'drills.add')}
-            actions={
-                remove && (
-                    <IconAction
-                        icon="trash-can-outline"
-                        tone="chalk"
-                        label={t('common.delete')}
-                        onPress={remove}
-                        testID="delete-record"
-                    />
-                )
-            }
-            footer={<AppButton label={t('common.save')} onPress={submit} testID="save-drill-entry" />}
-            testID="drill-entry"
+            onSave={submit}
+            onDelete={remove}
         >
             {line.isBeingNamed ? (
                 <>
@@ -91,7 +82,7 @@ function DrillEntryForm({ route }: { route: RecordRoute<'drillEntries'> }): Reac
             </Panel>
             <DateField control={control} name="date" label={t('common.date')} />
             {step === 'change' && <DrillPickerSheet onPick={pick} onBack={() => setStep('fill')} />}
-        </Page>
+        </EditorPage>
     );
 }
 

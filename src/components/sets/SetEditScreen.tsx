@@ -12,8 +12,9 @@ import { useDeleteSet } from '../../hooks/useSetActions';
 import { type SetEditRoute, useSetAdmission, useSetEditRoute } from '../../hooks/useSetEditRoute';
 import { useWording } from '../../hooks/useWording';
 import { saveSet } from '../../state/sets/thunks';
-import { AppButton, AppText, Heading, IconAction, MissingRecord, Page, Panel, ProblemText, TextField } from '../common';
+import { AppButton, AppText, Heading, MissingRecord, Page, Panel, ProblemText, TextField } from '../common';
 import { AmountField, DrillPickerSheet } from '../drills';
+import { EditorPage } from '../editor';
 
 /** In place of an empty list: a hint, which a refused save turns into the reason. */
 function NoLines({ control }: { control: Control<SetDraft, unknown, SetValues> }): ReactElement {
@@ -46,21 +47,11 @@ function SetForm({ draft, edited }: SetEditRoute): ReactElement {
     };
 
     return (
-        <Page
+        <EditorPage
+            name="set"
             title={t(edited ? 'sets.editor.title' : 'sets.new')}
-            actions={
-                edited && (
-                    <IconAction
-                        icon="trash-can-outline"
-                        tone="chalk"
-                        label={t('common.delete')}
-                        onPress={async () => (await deleteSet(edited)) && leave()}
-                        testID="delete-set"
-                    />
-                )
-            }
-            footer={<AppButton label={t('common.save')} onPress={submit} testID="save-set" />}
-            testID="set-editor"
+            onSave={submit}
+            onDelete={edited && (async () => (await deleteSet(edited)) && leave())}
         >
             <TextField
                 control={control}
@@ -106,7 +97,7 @@ function SetForm({ draft, edited }: SetEditRoute): ReactElement {
                     onBack={() => setPicking(false)}
                 />
             )}
-        </Page>
+        </EditorPage>
     );
 }
 

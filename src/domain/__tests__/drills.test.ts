@@ -15,7 +15,10 @@ const typed = (name, unit = 'balls') => ({ drillId: null, name, unit, amount: 20
 
 describe('naming a drill', () => {
     test.each(['tee work', ' TEE WORK ', 'Ｔｅｅ　ｗｏｒｋ'])('"%s" selects the drill that is already there', (name) => {
-        expect(settleLines(DRILLS, [typed(name)], randomUUID)).toEqual({ amounts: [{ drillId: 'tee', amount: 20 }], changedDrills: [] });
+        expect(settleLines(DRILLS, [typed(name)], randomUUID)).toEqual({
+            amounts: [{ drillId: 'tee', amount: 20 }],
+            changedDrills: [],
+        });
     });
 
     test('the same name in another unit is another drill', () => {
@@ -58,7 +61,9 @@ describe('last time', () => {
         const days = fc.uniqueArray(fc.tuple(fc.nat(400), fc.array(entry, { maxLength: 3 })), { selector: ([offset]) => offset });
         fc.assert(
             fc.property(days, (logged) => {
-                const { months } = logOf(Object.fromEntries(logged.map(([offset, drills]) => [addDays('2026-01-01', offset), { drills }])));
+                const { months } = logOf(
+                    Object.fromEntries(logged.map(([offset, drills]) => [addDays('2026-01-01', offset), { drills }]))
+                );
                 const inDateOrder = [...logged].sort(([a], [b]) => a - b).flatMap(([, drills]) => drills);
                 expect(lastEntryOf(months, 'tee')?.amount).toBe(inDateOrder.findLast(({ drillId }) => drillId === 'tee')?.amount);
             })
@@ -90,7 +95,8 @@ test('a drill is in use while a record or a set holds it', () => {
 });
 
 test('a line reports its name and its amount together, by the rule of its unit', () => {
-    const problems = (fields) => lineSchema.safeParse({ ...draftOfNewDrill(''), ...fields }).error?.issues.map(({ message }) => message);
+    const problems = (fields) =>
+        lineSchema.safeParse({ ...draftOfNewDrill(''), ...fields }).error?.issues.map(({ message }) => message);
     expect(problems({ amount: '7,5' })).toEqual(['required', 'wholeAmount']);
     expect(problems({ name: 'Jog', unit: 'minutes', amount: '7,5' })).toBeUndefined();
     expect(problems({ name: '走'.repeat(41), unit: 'minutes', amount: '7.55' })).toEqual(['tooLong', 'minutes']);

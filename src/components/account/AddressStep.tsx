@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
 import { CODE_RULES } from '../../domain/signIn';
@@ -9,8 +8,9 @@ import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWording } from '../../hooks/useWording';
 import { selectLastAddress } from '../../state/account/selectors';
 import { sendCode } from '../../state/account/thunks';
-import { AppButton, ProblemText, TextBox } from '../common';
+import { AppButton } from '../common';
 import { AccountFacts } from './AccountFacts';
+import { SignInField } from './SignInField';
 import { SignInPage } from './SignInPage';
 
 export function AddressStep({ onSent }: { onSent(): void }): ReactElement {
@@ -26,10 +26,6 @@ export function AddressStep({ onSent }: { onSent(): void }): ReactElement {
         },
         onSaved: onSent,
     });
-    const {
-        field: { ref, value, onChange },
-        fieldState: { error },
-    } = useController({ control, name: 'email' });
 
     return (
         <SignInPage
@@ -39,21 +35,17 @@ export function AddressStep({ onSent }: { onSent(): void }): ReactElement {
                 <AppButton label={t('account.address.send')} loading={formState.isSubmitting} onPress={submit} testID="send-code" />
             }
         >
-            <TextBox
-                ref={ref}
+            <SignInField
+                control={control}
+                name="email"
                 label={t('account.address.label')}
-                value={value}
-                onChangeText={onChange}
                 onSubmitEditing={submit}
-                invalid={error !== undefined}
+                explain={(errorType) => t(errorType === 'unsent' ? 'account.unsent' : 'account.address.invalid')}
                 inputMode="email"
                 autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
                 enterKeyHint="send"
                 testID="email-input"
             />
-            {error && <ProblemText>{t(error.type === 'unsent' ? 'account.unsent' : 'account.address.invalid')}</ProblemText>}
             <AccountFacts />
         </SignInPage>
     );

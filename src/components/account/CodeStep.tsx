@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
 import { type Challenge, CODE_RULES } from '../../domain/signIn';
@@ -11,7 +10,8 @@ import { useResendWait } from '../../hooks/useResendWait';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWording } from '../../hooks/useWording';
 import { sendCode, signInWithCode } from '../../state/account/thunks';
-import { AppButton, ProblemText, TextBox } from '../common';
+import { AppButton } from '../common';
+import { SignInField } from './SignInField';
 import { SignInPage } from './SignInPage';
 
 interface CodeStepProps {
@@ -36,12 +36,12 @@ export function CodeStep({ challenge, onChangeAddress }: CodeStepProps): ReactEl
         },
         onSaved: goBack,
     });
-    const {
-        field: { ref, value, onChange },
-        fieldState: { error },
-    } = useController({ control, name: 'code' });
-    const problem = error && (REFUSALS.find((refusal) => refusal === error.type) ?? 'malformed');
     const { email, triesLeft } = challenge;
+
+    function explain(errorType: string): string {
+        const problem = REFUSALS.find((refusal) => refusal === errorType) ?? 'malformed';
+        return t(`account.code.problem.${problem}`, { ...CODE_RULES, triesLeft });
+    }
 
     async function resend(): Promise<void> {
         setResending(true);
@@ -57,19 +57,17 @@ export function CodeStep({ challenge, onChangeAddress }: CodeStepProps): ReactEl
             message={t('account.code.message', { ...CODE_RULES, email })}
             footer={<AppButton label={t('account.code.signIn')} onPress={submit} testID="verify-code" />}
         >
-            <TextBox
-                ref={ref}
+            <SignInField
+                control={control}
+                name="code"
                 autoFocus
                 label={t('account.code.label', CODE_RULES)}
-                value={value}
-                onChangeText={onChange}
                 onSubmitEditing={submit}
-                invalid={error !== undefined}
+                explain={explain}
                 inputMode="numeric"
                 autoComplete="one-time-code"
                 testID="code-input"
             />
-            {problem && <ProblemText>{t(`account.code.problem.${problem}`, { ...CODE_RULES, triesLeft })}</ProblemText>}
             <AppButton
                 look="outline"
                 label={seconds > 0 ? t('account.code.resendIn', { seconds }) : t('account.code.resend')}

@@ -16,6 +16,7 @@ const BENEFITS = [
 
 // Below this height the mark would push the prices off the screen.
 const ROOMY_HEIGHT = 740;
+const TALL_HEIGHT = 1000;
 
 export function Benefits(): ReactElement {
     const { t } = useWording();
@@ -23,7 +24,7 @@ export function Benefits(): ReactElement {
     const isRoomy = height >= ROOMY_HEIGHT;
     return (
         <View style={[styles.ground, !isRoomy && styles.tightGround]}>
-            {isRoomy && <BrandMark size={84} />}
+            {isRoomy && <BrandMark size={height >= TALL_HEIGHT ? 180 : 84} />}
             <AppText variant="headlineSmall" tone="chalk" role="heading" centered>
                 {t('premium.title')}
             </AppText>
@@ -42,7 +43,15 @@ export function Benefits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    ground: { backgroundColor: board.navy, alignItems: 'center', gap: space.md, padding: space.xl, paddingTop: 0 },
+    ground: {
+        backgroundColor: board.navy,
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.md,
+        padding: space.xl,
+        paddingTop: 0,
+    },
     tightGround: { gap: space.sm, paddingBottom: space.lg },
     list: { gap: 14, maxWidth: size.formWidth, marginTop: space.xs },
     tightList: { gap: 6 },

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,14 +19,14 @@ export function PaywallScreen(): ReactElement {
     const { t } = useWording();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const scroller = useRef<ScrollView>(null);
     const plan = usePlan();
     const [result, setResult] = useState<CheckoutResult | null>(null);
     const checkout = useCheckout(setResult);
-    const notice = result && !checkout.busyWith ? resultNotice(result, t) : null;
+    const isAnswered = result !== null && !checkout.busyWith;
+    const notice = isAnswered && !plan.isPremium && resultNotice(result, t);
 
     // It follows the plan rather than the result, because a pending purchase may be approved while this screen waits.
-    const isDone = useIsFocused() && plan.isPremium && result !== null && !checkout.busyWith;
+    const isDone = useIsFocused() && isAnswered && plan.isPremium;
     const leave = useEffectEvent(() => {
         showNotice({ text: t(result === 'restored' ? 'premium.result.restored' : 'premium.result.success') });
         goBack();
@@ -47,12 +47,7 @@ export function PaywallScreen(): ReactElement {
                     testID="paywall-restore"
                 />
             </View>
-            <ScrollView
-                ref={scroller}
-                bounces={false}
-                onContentSizeChange={() => notice && scroller.current?.scrollToEnd({ animated: false })}
-                contentContainerStyle={{ paddingBottom: insets.bottom }}
-            >
+            <ScrollView tabIndex={0} bounces={false} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
                 <Benefits />
                 <View style={styles.offer}>
                     {plan.isPremium ? (
@@ -60,7 +55,7 @@ export function PaywallScreen(): ReactElement {
                             <AppButton look="tonal" label={t('premium.manage')} onPress={plan.manage} />
                         </BlankSlate>
                     ) : (
-                        <PlanChooser checkout={checkout} message={notice && <StoreMessage {...notice} />} />
+                        <PlanChooser checkout={checkout} />
                     )}
                     <AppText variant="bodySmall" tone="muted" centered>
                         {t('premium.renewal')}
@@ -81,6 +76,7 @@ export function PaywallScreen(): ReactElement {
                     </View>
                 </View>
             </ScrollView>
+            {notice && <StoreMessage {...notice} />}
         </View>
     );
 }
@@ -94,6 +90,7 @@ const useStyles = themedStyles((palette) => ({
         padding: space.sm,
         backgroundColor: board.navy,
     },
+    content: { flexGrow: 1 },
     offer: { width: '100%', maxWidth: size.formWidth, alignSelf: 'center', padding: space.lg, gap: space.md },
     links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg, marginTop: -space.sm },
 }));

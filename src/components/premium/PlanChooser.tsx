@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { Checkout } from '../../hooks/useCheckout';
@@ -7,34 +7,26 @@ import { useWording } from '../../hooks/useWording';
 import { space, themedStyles, usePalette } from '../../styles';
 import { AppButton, AppText, BlankSlate, Panel, RadioRow, RowGroup } from '../common';
 
-interface PlanChooserProps {
-    checkout: Checkout;
-    /** The store's last answer, shown beside the button. */
-    message: ReactNode;
-}
-
-export function PlanChooser({ checkout: { busyWith, purchase }, message }: PlanChooserProps): ReactElement {
+export function PlanChooser({ checkout: { busyWith, purchase } }: { checkout: Checkout }): ReactElement {
     const { t } = useWording();
     const styles = useStyles();
     const palette = usePalette();
     const { products, retry } = useProducts();
     const [chosenId, setChosenId] = useState<string>();
 
-    if (typeof products === 'string') {
+    if (products === 'loading') {
         return (
-            <>
-                {products === 'loading' ? (
-                    <Panel style={styles.waiting} testID="prices-loading">
-                        <ActivityIndicator color={palette.primary} aria-hidden />
-                        <AppText tone="muted">{t('premium.prices.loading')}</AppText>
-                    </Panel>
-                ) : (
-                    <BlankSlate icon="store-off-outline" title={t('premium.prices.failed')} message={t('premium.prices.advice')}>
-                        <AppButton label={t('common.tryAgain')} onPress={retry} testID="prices-retry" />
-                    </BlankSlate>
-                )}
-                {message}
-            </>
+            <Panel style={styles.waiting} testID="prices-loading">
+                <ActivityIndicator color={palette.primary} aria-hidden />
+                <AppText tone="muted">{t('premium.prices.loading')}</AppText>
+            </Panel>
+        );
+    }
+    if (products === 'failed') {
+        return (
+            <BlankSlate icon="store-off-outline" title={t('premium.prices.failed')} message={t('premium.prices.advice')}>
+                <AppButton label={t('common.tryAgain')} onPress={retry} testID="prices-retry" />
+            </BlankSlate>
         );
     }
 
@@ -58,7 +50,6 @@ export function PlanChooser({ checkout: { busyWith, purchase }, message }: PlanC
                     </RowGroup>
                 ))}
             </View>
-            {message}
             <AppButton
                 look="amber"
                 label={t('premium.subscribe')}

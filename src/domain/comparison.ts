@@ -1,4 +1,4 @@
-import { battingAverage, type BattingLine } from './batting';
+import { averageInThousandths, type BattingLine } from './batting';
 import { addDays, type Period } from './dates';
 import type { LogDocument } from './document';
 import { type PeriodSummary, summarisePeriod, swingsOver } from './periodSummary';
@@ -51,5 +51,5 @@ export function runningTotals({ subject, baseline }: Pair<PeriodSummary>): Runni
 /** Thousandths between the two averages as they are shown; null if either has no at-bat. */
 export function averageGap({ subject, baseline }: Pair<BattingLine>): number | null {
     if (subject.atBats === 0 || baseline.atBats === 0) return null;
-    return Math.round((Number(battingAverage(subject)) - Number(battingAverage(baseline))) * 1000);
+    return averageInThousandths(subject) - averageInThousandths(baseline);
 }

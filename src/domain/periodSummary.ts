@@ -28,9 +28,8 @@ export interface PeriodSummary {
     restDays: number;
     /** The most swings on one day. */
     bestDay: number;
-    /** Null without a practice day. */
+    /** Null without one. Calendar days would count the time before the log began. */
     perPracticeDay: number | null;
-    perCalendarDay: number;
     drills: DrillTotal[];
     games: GamesSummary;
 }
@@ -53,10 +52,9 @@ export function summarisePeriod(log: LogDocument, period: Period, today: DateKey
     const swingDays = swingDaysAmong(days, log, today);
     const swings = swingsOver(swingDays);
     const practiceDays = days.filter(isPracticeDay).length;
-    const calendarDays = dayCount(period);
     return {
         period,
-        calendarDays,
+        calendarDays: dayCount(period),
         hasRecords: days.some(hasRecord),
         swings,
         swingDays,
@@ -65,7 +63,6 @@ export function summarisePeriod(log: LogDocument, period: Period, today: DateKey
         restDays: days.filter((day) => holdsKind(day, 'rest')).length,
         bestDay: swingDays.reduce((best, day) => Math.max(best, day.swings), 0),
         perPracticeDay: practiceDays === 0 ? null : toTenths(swings / practiceDays) / 10,
-        perCalendarDay: toTenths(swings / calendarDays) / 10,
         drills: drillTotals(log.drills, [tallyDrills(days)]),
         games: summariseGames(days.flatMap((day) => day.games)),
     };

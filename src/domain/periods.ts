@@ -18,7 +18,7 @@ export function calendarPeriod(unit: CalendarUnit | 'day', date: DateKey, offset
     return { start: toDateKey(start.valueOf()), end: toDateKey(start.endOf(unit).valueOf()) };
 }
 
-/** Days that have not come yet would water down an average. */
+/** A running period does not count the days that have not come yet. */
 export const cutAt = ({ start, end }: Period, lastDay: DateKey): Period => ({ start, end: end < lastDay ? end : lastDay });
 
 /** On March 30, that is all of February. */

@@ -25,26 +25,33 @@ export function swingChangeText(change: Change, wording: Wording): string {
     });
 }
 
+/** Jan 3 – Jan 9 */
+const shortRange = ({ start, end }: Period, { t, date }: Wording): string =>
+    start === end ? date(start, 'short') : t('progress.period.range', { start: date(start, 'short'), end: date(end, 'short') });
+
 /** Jan 3 – Jan 9, 2027 */
-export function rangeText({ start, end }: Period, { t, date }: Wording): string {
+function rangeText(period: Period, wording: Wording): string {
+    const { t, date } = wording;
+    const { start, end } = period;
     if (start === end) return date(start, 'withYear');
     const year = date(start, 'year');
     return year === date(end, 'year')
-        ? t('progress.period.rangeInYear', { year, start: date(start, 'short'), end: date(end, 'short') })
+        ? t('progress.period.rangeInYear', { year, range: shortRange(period, wording) })
         : t('progress.period.range', { start: date(start, 'withYear'), end: date(end, 'withYear') });
 }
 
 export interface PeriodCaption {
-    /** A month or a year by its name, any other period by its dates. */
     name: string;
-    /** Its length, after the dates if the name does not give them. */
+    /** What the name leaves out, and the period's length. */
     detail: string;
 }
 
 export function periodCaption(period: Period, kind: PeriodKind, wording: Wording): PeriodCaption {
-    const range = rangeText(period, wording);
-    const length = wording.t('progress.days', { count: dayCount(period) });
-    return kind === 'month' || kind === 'year'
-        ? { name: wording.date(period.start, kind), detail: `${range} · ${length}` }
-        : { name: range, detail: length };
+    const { t, date } = wording;
+    const { start, end } = period;
+    const length = t('progress.days', { count: dayCount(period) });
+    if (kind === 'custom') return { name: rangeText(period, wording), detail: length };
+    if (kind !== 'week') return { name: date(start, kind), detail: `${shortRange(period, wording)} · ${length}` };
+    const years = new Set([date(start, 'year'), date(end, 'year')]);
+    return { name: shortRange(period, wording), detail: `${[...years].join('/')} · ${length}` };
 }

@@ -3,6 +3,7 @@ import { heading } from './parts';
 import { battingAverage, battingLine, type GamesSummary, outcomeOf } from '../domain/batting';
 import type { Game } from '../domain/records';
 import type { Review } from '../domain/review';
+import { opponentName, scoreLine } from '../i18n/gameWording';
 import { NO_FIGURE } from '../i18n/periodWording';
 import type { Wording } from '../i18n/wording';
 
@@ -43,15 +44,16 @@ export function gamesByType(review: Review, wording: Wording): Content {
     </section>`;
 }
 
-function resultLine(game: Game, { t, date }: Wording): Markup {
+function resultLine(game: Game, wording: Wording): Markup {
+    const { t, date } = wording;
     const outcome = outcomeOf(game);
     const { plateAppearances, hits, atBats } = battingLine(game.plateAppearances);
     return html`<tr>
         <td class="start">${date(game.date, 'withYear')}</td>
-        <td class="text">${game.opponent || t('baseball.noOpponent')}</td>
+        <td class="text">${opponentName(wording, game)}</td>
         <td class="start">${t(`baseball.gameType.${game.type}`)}</td>
         <td class="start">
-            <b class="outcome ${outcome}">${t(`baseball.outcomeShort.${outcome}`)}</b>${game.teamScore}–${game.oppScore}
+            <b class="outcome ${outcome}">${t(`baseball.outcomeShort.${outcome}`)}</b>${scoreLine(game)}
         </td>
         <td>${plateAppearances > 0 ? t('baseball.hitsForAtBats', { hits, atBats }) : NO_FIGURE}</td>
     </tr>`;

@@ -3,7 +3,7 @@ import type { PeriodKind } from '../domain/periods';
 import type { PeriodSummary } from '../domain/periodSummary';
 import { figureText, periodCaption } from '../i18n/periodWording';
 import type { Wording } from '../i18n/wording';
-import { board } from '../styles';
+import { board } from '../styles/palette';
 
 const FIGURES = ['practiceDays', 'perPracticeDay', 'goalsMet', 'bestDay', 'restDays'] as const;
 const SEAMS = 'M35 31.5A24 24 0 0 1 35 68.5M65 31.5A24 24 0 0 0 65 68.5';

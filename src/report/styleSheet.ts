@@ -1,5 +1,5 @@
 import { html, type Markup } from './markup';
-import { board, dayPalette } from '../styles';
+import { board, dayPalette } from '../styles/palette';
 
 /** Paper is white, so the report keeps the light colours. A print view cannot reach the app's fonts, so it takes the system's. */
 export function styleSheet(): Markup {

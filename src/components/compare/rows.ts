@@ -36,7 +36,6 @@ export function practiceRows(comparison: Comparison, wording: Wording): Comparis
     return [
         row('swings', t('common.kind.swings'), ({ swings }) => swings),
         row('per-practice-day', t('progress.figure.perPracticeDay'), ({ perPracticeDay }) => perPracticeDay),
-        row('per-calendar-day', t('compare.perCalendarDay'), ({ perCalendarDay }) => perCalendarDay),
         row('practice-days', t('progress.figure.practiceDays'), ({ practiceDays }) => practiceDays),
         row('goals-met', t('progress.figure.goalsMet'), ({ goalsMet }) => goalsMet),
     ];
@@ -45,7 +44,6 @@ export function practiceRows(comparison: Comparison, wording: Wording): Comparis
 export function drillRows({ drills }: Comparison, wording: Wording): ComparisonRow[] {
     return drills.map(({ drill, ...amounts }) => {
         const unit = wording.unit(Math.max(amounts.subject, amounts.baseline), drill.unit);
-        // Joined here, so that nothing in a drill's name is read as part of a string's template.
         return countRow(`drill-${drill.id}`, `${drill.name} (${unit})`, amounts, wording);
     });
 }

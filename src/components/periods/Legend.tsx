@@ -6,8 +6,8 @@ import { space } from '../../styles';
 import { AppText } from '../common';
 
 const MARKS = {
-    bar: { width: 6, path: 'M0 14V7a2 2 0 0 1 2-2h2a2 2 0 0 1 2 2v7z' },
-    dottedBar: { width: 6, path: 'M0 14V8a2 2 0 0 1 2-2h2a2 2 0 0 1 2 2v6zM3 0a2 2 0 0 1 0 4a2 2 0 0 1 0-4' },
+    bar: { width: 4, path: 'M0 14V6h4v8z' },
+    dottedBar: { width: 4, path: 'M0 14V5h4v9zM2 0a1.6 1.6 0 0 1 0 3.2a1.6 1.6 0 0 1 0-3.2' },
     line: { width: 18, path: 'M0 6h18v3H0z' },
     dashes: { width: 18, path: 'M0 7h4v2H0zM7 7h4v2H7zM14 7h4v2h-4z' },
 };

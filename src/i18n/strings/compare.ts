@@ -13,9 +13,8 @@ export const compare = defineStrings(
         dayNumber: 'Day {{day, number}}',
         change: 'A vs B',
         practice: 'Practice',
-        perCalendarDay: 'Per calendar day',
         wins: 'Wins',
-        unequal: 'A has {{subject}} and B has {{baseline}}, so the daily averages compare more fairly than the totals.',
+        unequal: 'A has {{subject}} and B has {{baseline}}, so swings per practice day compare more fairly than the totals.',
         oneEmpty: '{{side}} has no records.',
         empty: {
             title: 'Nothing to compare yet',
@@ -33,9 +32,8 @@ export const compare = defineStrings(
         dayNumber: '{{day, number}}日目',
         change: 'Bとの差',
         practice: '練習',
-        perCalendarDay: '期間の1日あたり',
         wins: '勝利数',
-        unequal: 'Aは{{subject}}、Bは{{baseline}}です。長さが違うため、合計よりも1日あたりの回数が参考になります。',
+        unequal: 'Aは{{subject}}、Bは{{baseline}}です。長さが違うため、合計よりも練習日あたりの回数が参考になります。',
         oneEmpty: '{{side}}には記録がありません。',
         empty: {
             title: '比べる記録がありません',

@@ -56,7 +56,7 @@ export const progress = defineStrings(
             start: 'From',
             end: 'To',
             range: '{{start}} – {{end}}',
-            rangeInYear: '{{start}} – {{end}}, {{year}}',
+            rangeInYear: '{{range}}, {{year}}',
         },
     },
     {
@@ -114,7 +114,7 @@ export const progress = defineStrings(
             start: '開始日',
             end: '終了日',
             range: '{{start}}〜{{end}}',
-            rangeInYear: '{{year}}{{start}}〜{{end}}',
+            rangeInYear: '{{year}}{{range}}',
         },
     }
 );

@@ -29,6 +29,12 @@ export const LIST_OF_KIND = {
 
 export const isRecordKind = (value: unknown): value is RecordKind => RECORD_KINDS.some((kind) => kind === value);
 
+/** These have no editor of their own: they are changed on their day's counter. */
+export const isWholeDayKind = (kind: RecordKind): kind is 'swings' | 'rest' => !(kind in LIST_OF_KIND);
+
+/** The counter cannot open a day after today. */
+export const isEditable = ({ kind, date }: HistoryRecord, today: DateKey): boolean => !isWholeDayKind(kind) || date <= today;
+
 /** An id alone is unique only within its kind. */
 export const keyOfRecord = ({ kind, id }: Pick<HistoryRecord, 'kind' | 'id'>): string => `${kind}:${id}`;
 
@@ -45,7 +51,7 @@ export const recordsOn = memoByIdentity((day: DayLog): readonly HistoryRecord[] 
 });
 
 export function findHistoryRecord(months: Months, kind: RecordKind, id: string): HistoryRecord | undefined {
-    const date = kind === 'swings' || kind === 'rest' ? id : findRecord(months, LIST_OF_KIND[kind], id)?.date;
+    const date = isWholeDayKind(kind) ? id : findRecord(months, LIST_OF_KIND[kind], id)?.date;
     const day = isDateKey(date) ? dayAt(months, date) : undefined;
     return day && recordsOn(day).find((record) => record.kind === kind && record.id === id);
 }

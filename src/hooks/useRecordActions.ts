@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { showNotice } from './notices';
 import { useAppDispatch } from './store';
 import { useAsk } from './useAsk';
 import { useWording } from './useWording';
-import type { HistoryRecord } from '../domain/history';
+import { type HistoryRecord, isWholeDayKind } from '../domain/history';
 import type { DateKey, RecordKind } from '../domain/records';
 import { deleteHistoryRecord } from '../state/history/thunks';
 import { markRest } from '../state/practice/thunks';
@@ -25,11 +25,12 @@ export function useRecordActions(): RecordActions {
     const { t, date: wordDate } = useWording();
     const dispatch = useAppDispatch();
     const ask = useAsk();
+    const navigation = useNavigation();
 
     function openCounter(date: DateKey): void {
         dispatch(dateChosen(date));
         // From a screen above the tabs, `navigate` would stack a second set of them.
-        if (router.canDismiss()) router.dismissTo('/');
+        if (navigation.getState()?.type === 'stack') router.dismissTo('/');
         else router.navigate('/');
     }
 
@@ -40,7 +41,7 @@ export function useRecordActions(): RecordActions {
             else router.navigate({ pathname: EDITORS[kind], params: { date } });
         },
         edit({ kind, id, date }) {
-            if (kind === 'swings' || kind === 'rest') openCounter(date);
+            if (isWholeDayKind(kind)) openCounter(date);
             else router.navigate({ pathname: EDITORS[kind], params: { id } });
         },
         async remove(record) {

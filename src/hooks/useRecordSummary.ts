@@ -7,6 +7,7 @@ import type { HistoryRecord } from '../domain/history';
 import { matchingSentence } from '../domain/historySearch';
 import type { Game, JournalEntry } from '../domain/records';
 import { meetsGoal } from '../domain/swings';
+import { scoreLine } from '../i18n/gameWording';
 import type { Wording } from '../i18n/wording';
 import { selectDrillsById } from '../state/drills/selectors';
 import { selectGoalOn } from '../state/log/selectors';
@@ -22,9 +23,9 @@ function journalSummary(entry: JournalEntry, query: string, { t }: Wording): Rec
 }
 
 function gameSummary(game: Game, { t }: Wording): RecordSummary {
-    const { opponent, teamScore, oppScore } = game;
+    const { opponent } = game;
     const { plateAppearances, hits, atBats } = battingLine(game.plateAppearances);
-    const score = `${t(`baseball.outcomeShort.${outcomeOf(game)}`)} ${teamScore}–${oppScore}`;
+    const score = `${t(`baseball.outcomeShort.${outcomeOf(game)}`)} ${scoreLine(game)}`;
     const type = t(`baseball.gameType.${game.type}`);
     return {
         title: opponent ? `${score} ${t('history.versus', { opponent })}` : score,

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { battingAverage, battingLine, countsAsAtBat, type GameOutcome, isBaseHit, outcomeOf } from '../../domain/batting';
+import { battingAverage, battingLine, countsAsAtBat, isBaseHit, outcomeOf } from '../../domain/batting';
 import type { Game, PlateResult } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
-import { board, space, type TintName } from '../../styles';
+import { spokenAppearance, spokenAverage } from '../../i18n/gameWording';
+import { board, space } from '../../styles';
 import { AppText, FigureStrip, Heading, IconTile, ListRow, Panel, RowGroup, Tag } from '../common';
-
-const OUTCOME_TINTS: Record<GameOutcome, TintName> = { W: 'success', L: 'danger', T: 'neutral' };
+import { OUTCOME_TINTS } from '../games';
 
 function ResultNote({ result }: { result: PlateResult }): ReactElement | null {
     const { t } = useWording();
@@ -16,7 +16,8 @@ function ResultNote({ result }: { result: PlateResult }): ReactElement | null {
 }
 
 export function GameDetail({ game }: { game: Game }): ReactElement {
-    const { t, number } = useWording();
+    const wording = useWording();
+    const { t, number } = wording;
     const outcome = outcomeOf(game);
     const line = battingLine(game.plateAppearances);
     return (
@@ -32,8 +33,8 @@ export function GameDetail({ game }: { game: Game }): ReactElement {
                 <FigureStrip
                     onNavy
                     figures={[
-                        { label: t('history.detail.us'), value: number(game.teamScore), size: 56, tone: 'gold' },
-                        { label: t('history.detail.them'), value: number(game.oppScore), size: 56 },
+                        { label: t('games.editor.side.teamScore'), value: number(game.teamScore), size: 56, tone: 'gold' },
+                        { label: t('games.editor.side.oppScore'), value: number(game.oppScore), size: 56 },
                     ]}
                 />
                 <View style={styles.rule} />
@@ -43,16 +44,18 @@ export function GameDetail({ game }: { game: Game }): ReactElement {
                         { label: t('baseball.stat.plateAppearances'), value: number(line.plateAppearances) },
                         { label: t('baseball.stat.atBats'), value: number(line.atBats) },
                         { label: t('baseball.stat.hits'), value: number(line.hits) },
-                        { label: t('baseball.stat.average'), value: battingAverage(line) },
+                        { label: t('baseball.stat.average'), value: battingAverage(line), spoken: spokenAverage(wording, line) },
                     ]}
                 />
             </Panel>
-            <Heading title={t('history.detail.plateAppearances')} />
+            <Heading title={t('games.appearances.title')} />
             <RowGroup>
                 {game.plateAppearances.map(({ id, result }, index) => (
                     <ListRow
                         key={id}
                         accessible
+                        role="group"
+                        aria-label={spokenAppearance(wording, index + 1, result)}
                         title={t(`baseball.result.${result}`)}
                         leading={<IconTile letter={number(index + 1)} />}
                         trailing={<ResultNote result={result} />}

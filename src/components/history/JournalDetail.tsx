@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { REFLECTIONS } from '../../domain/historySearch';
 import type { JournalEntry } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
-import { space } from '../../styles';
-import { AppText, Panel, RowGroup, Tag } from '../common';
+import { space, usePalette } from '../../styles';
+import { AppText, Icon, Panel, RowGroup, Tag } from '../common';
+import { MOOD_ICONS } from '../journal';
 
 export function JournalDetail({ entry }: { entry: JournalEntry }): ReactElement {
     const { t } = useWording();
+    const { tint } = usePalette();
     const written = REFLECTIONS.filter((field) => entry[field] !== '');
     return (
         <>
@@ -17,8 +19,11 @@ export function JournalDetail({ entry }: { entry: JournalEntry }): ReactElement 
                     {entry.note}
                 </AppText>
                 {entry.mood !== null && (
-                    <View style={styles.tag}>
-                        <Tag label={t('history.felt', { mood: t(`baseball.mood.${entry.mood}`) })} tint="journal" />
+                    <View style={styles.mood}>
+                        <Icon name={MOOD_ICONS[entry.mood]} size={26} color={tint.journal.text} />
+                        <AppText variant="labelLarge" tone="journal">
+                            {t('history.felt', { mood: t(`baseball.mood.${entry.mood}`) })}
+                        </AppText>
                     </View>
                 )}
             </Panel>
@@ -34,7 +39,7 @@ export function JournalDetail({ entry }: { entry: JournalEntry }): ReactElement 
                             </AppText>
                             {field === 'nextFocus' && entry.remindNext && (
                                 <View style={styles.tag}>
-                                    <Tag label={t('history.detail.remindNext')} tint="amber" />
+                                    <Tag label={t('journal.remindNext')} tint="amber" />
                                 </View>
                             )}
                         </View>
@@ -47,5 +52,6 @@ export function JournalDetail({ entry }: { entry: JournalEntry }): ReactElement 
 
 const styles = StyleSheet.create({
     reflection: { gap: space.xs, padding: 14 },
+    mood: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
     tag: { alignItems: 'flex-start' },
 });

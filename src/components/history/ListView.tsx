@@ -55,10 +55,10 @@ export function ListView(filters: ListFiltersProps): ReactElement {
     return (
         <View style={styles.panes}>
             <View style={styles.pane}>
+                {/* No keyExtractor: cells keyed by position stay in reading order when a filter changes the rows. */}
                 <LongList
                     data={records}
                     renderItem={renderRecord}
-                    keyExtractor={keyOfRecord}
                     onEndReached={showOlder}
                     onEndReachedThreshold={2}
                     keyboardShouldPersistTaps="handled"

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { HistoryRecord } from '../../domain/history';
+import { useAppSelector } from '../../hooks/store';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useWording } from '../../hooks/useWording';
+import { selectIsEditable } from '../../state/history/selectors';
 import { AppButton, ButtonRow } from '../common';
 
 interface RecordButtonsProps {
@@ -13,6 +15,7 @@ interface RecordButtonsProps {
 export function RecordButtons({ record, onDelete }: RecordButtonsProps): ReactElement {
     const { t } = useWording();
     const { edit } = useRecordActions();
+    const canEdit = useAppSelector((state) => selectIsEditable(state, record));
     return (
         <ButtonRow>
             <AppButton
@@ -23,7 +26,9 @@ export function RecordButtons({ record, onDelete }: RecordButtonsProps): ReactEl
                 onPress={() => onDelete(record)}
                 testID="delete-record"
             />
-            <AppButton grow icon="pencil-outline" label={t('common.edit')} onPress={() => edit(record)} testID="edit-record" />
+            {canEdit && (
+                <AppButton grow icon="pencil-outline" label={t('common.edit')} onPress={() => edit(record)} testID="edit-record" />
+            )}
         </ButtonRow>
     );
 }

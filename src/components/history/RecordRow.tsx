@@ -3,12 +3,14 @@ import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { HistoryRecord } from '../../domain/history';
+import { useAppSelector } from '../../hooks/store';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useRecordSummary } from '../../hooks/useRecordSummary';
 import { useRowSwipe } from '../../hooks/useRowSwipe';
 import { useWording } from '../../hooks/useWording';
+import { selectIsEditable } from '../../state/history/selectors';
 import { CONTROL_TEXT_SCALE, themedStyles, usePalette } from '../../styles';
-import { AppText, Icon, IconTile, KIND_ICONS, ListRow } from '../common';
+import { AppText, Icon, type IconName, IconTile, KIND_ICONS, ListRow } from '../common';
 
 interface RecordRowProps {
     record: HistoryRecord;
@@ -19,18 +21,16 @@ interface RecordRowProps {
     isCurrent?: boolean;
 }
 
-const ROW_ACTIONS = [
-    { name: 'edit', icon: 'pencil-outline' },
-    { name: 'delete', icon: 'trash-can-outline' },
-] as const;
+type RowAction = 'edit' | 'delete';
 
+const ACTION_ICONS: Record<RowAction, IconName> = { edit: 'pencil-outline', delete: 'trash-can-outline' };
 const ACTION_WIDTH = 76;
 
-function SwipeButtons({ onAction }: { onAction(name: string): void }): ReactElement[] {
+function SwipeButtons({ actions, onAction }: { actions: RowAction[]; onAction(name: RowAction): void }): ReactElement[] {
     const { t } = useWording();
     const styles = useStyles();
     const { onPrimary } = usePalette();
-    return ROW_ACTIONS.map(({ name, icon }) => (
+    return actions.map((name) => (
         <Pressable
             key={name}
             role="button"
@@ -38,7 +38,7 @@ function SwipeButtons({ onAction }: { onAction(name: string): void }): ReactElem
             testID={`swipe-${name}`}
             style={({ pressed }) => [styles.action, styles[name], pressed && styles.pressed]}
         >
-            <Icon name={icon} size={20} color={onPrimary} />
+            <Icon name={ACTION_ICONS[name]} size={20} color={onPrimary} />
             <AppText variant="labelMedium" tone="onPrimary" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
                 {t(`common.${name}`)}
             </AppText>
@@ -50,9 +50,11 @@ export const RecordRow = memo(function RecordRow({ record, onOpen, query = '', i
     const { t } = useWording();
     const styles = useStyles();
     const { edit, remove } = useRecordActions();
+    const canEdit = useAppSelector((state) => selectIsEditable(state, record));
     const { title, subtitle } = useRecordSummary(record, query);
     const { ref, isSwiped, onDragStart, onClosed, unlessSwiped, shut } = useRowSwipe();
     const { kind } = record;
+    const actions: RowAction[] = canEdit ? ['edit', 'delete'] : ['delete'];
 
     const act = (name: string): void => {
         shut();
@@ -68,7 +70,9 @@ export const RecordRow = memo(function RecordRow({ record, onOpen, query = '', i
             onSwipeableOpenStartDrag={onDragStart}
             onSwipeableClose={onClosed}
             // Behind a closed row, buttons would still be stops for a keyboard and a screen reader.
-            renderRightActions={() => <View style={styles.actions}>{isSwiped && <SwipeButtons onAction={act} />}</View>}
+            renderRightActions={() => (
+                <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>{isSwiped && <SwipeButtons actions={actions} onAction={act} />}</View>
+            )}
             childrenContainerStyle={isCurrent ? styles.current : styles.face}
         >
             <ListRow
@@ -78,7 +82,7 @@ export const RecordRow = memo(function RecordRow({ record, onOpen, query = '', i
                 leading={<IconTile icon={KIND_ICONS[kind]} tint={kind} />}
                 chevron
                 onPress={() => unlessSwiped(() => onOpen(record))}
-                accessibilityActions={ROW_ACTIONS.map(({ name }) => ({ name, label: t(`common.${name}`) }))}
+                accessibilityActions={actions.map((name) => ({ name, label: t(`common.${name}`) }))}
                 onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
                 testID={`record-${kind}`}
             />
@@ -89,7 +93,7 @@ export const RecordRow = memo(function RecordRow({ record, onOpen, query = '', i
 const useStyles = themedStyles((palette) => ({
     face: { backgroundColor: palette.card },
     current: { backgroundColor: palette.tint.neutral.fill },
-    actions: { flexDirection: 'row', width: ROW_ACTIONS.length * ACTION_WIDTH },
+    actions: { flexDirection: 'row' },
     action: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     edit: { backgroundColor: palette.primary },
     delete: { backgroundColor: palette.tint.danger.text },

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { MonthPage } from '../../domain/document';
-import { lastCalendarMonth } from '../../domain/history';
+import { type HistoryRecord, isEditable, lastCalendarMonth } from '../../domain/history';
 import type { MonthKey } from '../../domain/records';
 import { selectMonths } from '../log/selectors';
 import { selectToday } from '../runtime/selectors';
@@ -10,5 +10,7 @@ import type { RootState } from '../types';
 const BLANK_PAGE: MonthPage = {};
 
 export const selectMonthPage = (state: RootState, month: MonthKey): MonthPage => selectMonths(state)[month] ?? BLANK_PAGE;
+
+export const selectIsEditable = (state: RootState, record: HistoryRecord): boolean => isEditable(record, selectToday(state));
 
 export const selectLastCalendarMonth = createSelector(selectMonths, selectToday, lastCalendarMonth);

@@ -13,6 +13,8 @@ export const scenes = {
     'games-empty': { url: '/games' },
     'games-free': { url: '/games?sample=season' },
     'games-premium': { url: '/games?sample=season&premium=active' },
+    'games-decade': { url: '/games?sample=decade&premium=active' },
+    'games-list': { url: '/games?sample=season', steps: scrollTo('games-month-2026-12') },
     'games-breakdown': {
         url: '/games?sample=season&premium=active',
         async steps(page) {

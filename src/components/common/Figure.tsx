@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { AppText, type AppTextProps } from './AppText';
 import { CONTROL_TEXT_SCALE, font } from '../../styles';
@@ -21,10 +21,15 @@ function withJapaneseFace(text: string, size: number): ReactNode {
 
 /** A number in the scoreboard face. */
 export function Figure({ size = 24, style, children, ...rest }: FigureProps): ReactElement {
-    const type = { fontFamily: font.figure, fontSize: size, lineHeight: Math.round(size * 1.2) };
+    const type = { fontSize: size, lineHeight: Math.round(size * 1.2) };
     return (
-        <AppText maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={[type, style]} {...rest}>
+        <AppText maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={[styles.face, type, style]} {...rest}>
             {typeof children === 'string' ? withJapaneseFace(children, size) : children}
         </AppText>
     );
 }
+
+const styles = StyleSheet.create({
+    // A ligature would join the hyphens of "---" into a dash.
+    face: { fontFamily: font.figure, fontVariant: ['no-common-ligatures'] },
+});

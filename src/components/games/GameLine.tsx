@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { OutcomeTile } from './OutcomeTile';
 import { battingLine, outcomeOf } from '../../domain/batting';
 import type { NumberedGame } from '../../domain/gameList';
 import { useWording } from '../../hooks/useWording';
 import { opponentName, scoreLine } from '../../i18n/gameWording';
-import { Figure, ListRow } from '../common';
+import { CONTROL_TEXT_SCALE } from '../../styles';
+import { AppText, Figure, ListRow } from '../common';
 
 /** A game in a list. It opens the editor. */
 export function GameLine({ game, number, showsDate }: NumberedGame & { showsDate?: boolean }): ReactElement {
@@ -15,21 +17,36 @@ export function GameLine({ game, number, showsDate }: NumberedGame & { showsDate
     const outcome = outcomeOf(game);
     const opponent = opponentName(wording, game);
     const { plateAppearances, hits, atBats } = battingLine(game.plateAppearances);
+    const batting = plateAppearances > 0 && t('baseball.hitsForAtBats', { hits, atBats });
     const facts = [
         showsDate && date(game.date, 'short'),
         number && t('games.gameNumber', { number }),
         t(`baseball.gameType.${game.type}`),
-        plateAppearances > 0 && t('baseball.hitsForAtBats', { hits, atBats }),
     ].filter(Boolean);
     return (
         <ListRow
             title={opponent}
             subtitle={facts.join(' · ')}
             leading={<OutcomeTile outcome={outcome} />}
-            trailing={<Figure>{scoreLine(game)}</Figure>}
-            aria-label={[opponent, `${t(`baseball.outcome.${outcome}`)} ${scoreLine(game)}`, ...facts].join(', ')}
+            trailing={
+                <View style={styles.figures}>
+                    <Figure>{scoreLine(game)}</Figure>
+                    {batting && (
+                        <AppText variant="labelSmall" tone="muted" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+                            {batting}
+                        </AppText>
+                    )}
+                </View>
+            }
+            aria-label={[opponent, `${t(`baseball.outcome.${outcome}`)} ${scoreLine(game)}`, ...facts, batting]
+                .filter(Boolean)
+                .join(', ')}
             onPress={() => router.navigate({ pathname: '/game', params: { id: game.id } })}
             testID="game-line"
         />
     );
 }
+
+const styles = StyleSheet.create({
+    figures: { alignItems: 'flex-end' },
+});

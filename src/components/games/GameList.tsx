@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { AddGameButton } from './AddGameButton';
 import { GameLine } from './GameLine';
 import { battingAverage, summariseGames } from '../../domain/batting';
 import { type GameFilter, gamesOf, type MonthOfGames, type NumberedGame } from '../../domain/gameList';
@@ -10,10 +10,11 @@ import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectGamesByMonth } from '../../state/games/selectors';
 import { radius, size, space, themedStyles } from '../../styles';
-import { AppButton, AppText, BlankSlate, GroupedRow, Heading, KIND_ICONS } from '../common';
+import { AppText, BlankSlate, GroupedRow, Heading, KIND_ICONS } from '../common';
 
 interface GameListProps {
     filter: GameFilter;
+    floatsAddButton: boolean;
     header?: ReactElement;
     footer?: ReactElement;
 }
@@ -56,15 +57,11 @@ function renderRow({ item: { section, line } }: { item: Row }): ReactElement {
     );
 }
 
-export function GameList({ filter, header, footer }: GameListProps): ReactElement {
+export function GameList({ filter, floatsAddButton, header, footer }: GameListProps): ReactElement {
     const { t } = useWording();
     const styles = useStyles();
     const sections = useAppSelector((state) => selectGamesByMonth(state, filter));
     const rows = useMemo(() => sections.flatMap(rowsOf), [sections]);
-
-    // A new game starts as the type on show, so that the filter does not hide it once saved.
-    const add = (): void => router.navigate({ pathname: '/game', params: filter === 'all' ? {} : { type: filter } });
-    const addButton = <AppButton look="amber" icon="plus" label={t('games.add')} onPress={add} testID="new-game" />;
 
     return (
         <View style={styles.pane}>
@@ -79,23 +76,28 @@ export function GameList({ filter, header, footer }: GameListProps): ReactElemen
                 ListEmptyComponent={
                     <View style={styles.block}>
                         <BlankSlate icon={KIND_ICONS.game} title={t(`games.empty.${filter}`)} message={t('games.empty.message')}>
-                            {addButton}
+                            <AddGameButton filter={filter} />
                         </BlankSlate>
                     </View>
                 }
                 ListFooterComponent={footer}
                 ListFooterComponentStyle={styles.block}
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[styles.content, floatsAddButton && styles.clearOfButton]}
                 testID="games-list"
             />
-            {rows.length > 0 && <View style={styles.floating}>{addButton}</View>}
+            {floatsAddButton && rows.length > 0 && (
+                <View style={styles.floating}>
+                    <AddGameButton filter={filter} />
+                </View>
+            )}
         </View>
     );
 }
 
 const useStyles = themedStyles((palette) => ({
     pane: { flex: 1 },
-    content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: size.button + 2 * space.lg },
+    content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+    clearOfButton: { paddingBottom: size.button + 2 * space.lg },
     block: { paddingTop: space.md, gap: space.md },
     month: { paddingTop: space.md, paddingBottom: space.sm },
     floating: {

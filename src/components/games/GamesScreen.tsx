@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AddGameButton } from './AddGameButton';
 import { GameList } from './GameList';
 import { SummaryBoard } from './SummaryBoard';
 import { TypeSplit } from './TypeSplit';
@@ -16,9 +17,13 @@ import { Page, PremiumLock, Segments } from '../common';
 
 const FILTERS: GameFilter[] = ['all', ...GAME_TYPES];
 
+/** In a shorter window a floating button would cover what little of the list shows, so it moves to the header. */
+const ROOM_TO_FLOAT = 700;
+
 export function GamesScreen(): ReactElement {
     const { t } = useWording();
-    const { isTablet } = useFormFactor();
+    const { isTablet, height } = useFormFactor();
+    const isShort = height < ROOM_TO_FLOAT;
     const [filter, setFilter] = useState<GameFilter>('all');
     const summary = useAppSelector((state) => selectGamesSummary(state, filter));
     const isPremium = useAppSelector(selectIsPremium);
@@ -49,14 +54,21 @@ export function GamesScreen(): ReactElement {
     const aroundList = summary.played > 0 ? { header: overview } : { header: totals, footer: split };
 
     return (
-        <Page isTab hasAd scrolls={false} title={t('common.tabs.games')} testID="games-screen">
+        <Page
+            isTab
+            hasAd
+            scrolls={false}
+            title={t('common.tabs.games')}
+            actions={isShort && <AddGameButton inHeader filter={filter} />}
+            testID="games-screen"
+        >
             <View style={styles.panes}>
                 {isTablet && (
                     <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.overview}>
                         {overview}
                     </ScrollView>
                 )}
-                <GameList filter={filter} {...(!isTablet && aroundList)} />
+                <GameList filter={filter} floatsAddButton={!isShort} {...(!isTablet && aroundList)} />
             </View>
         </Page>
     );

@@ -15,6 +15,8 @@ interface FilledSlotProps {
     onPress(): void;
 }
 
+const RESULT_SIZE = 22;
+
 export function FilledSlot({ number, result, isSelected, onPress }: FilledSlotProps): ReactElement {
     const wording = useWording();
     const numberTone = isSelected ? 'navy' : 'dim';
@@ -34,7 +36,7 @@ export function FilledSlot({ number, result, isSelected, onPress }: FilledSlotPr
                 </AppText>
                 <Icon name="pencil-outline" size={12} color={board[numberTone]} />
             </View>
-            <Figure tone={isSelected ? 'navy' : resultTone} numberOfLines={1}>
+            <Figure size={RESULT_SIZE} tone={isSelected ? 'navy' : resultTone} numberOfLines={1}>
                 {wording.t(`games.resultShort.${result}`)}
             </Figure>
         </Pressable>
@@ -47,7 +49,9 @@ export function EmptySlot({ number, isNext }: { number: number; isNext: boolean 
             <AppText variant="labelSmall" tone="dim" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
                 {number}
             </AppText>
-            <Figure tone="dim">–</Figure>
+            <Figure size={RESULT_SIZE} tone="dim">
+                –
+            </Figure>
         </View>
     );
 }
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
     slot: {
         flexGrow: 1,
         minWidth: 50,
+        paddingHorizontal: space.xs,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radius.sm,

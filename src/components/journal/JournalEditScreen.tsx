@@ -2,21 +2,20 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { MoodScale } from './MoodScale';
+import { RemindSwitch } from './RemindSwitch';
 import { journalDraft, journalSchema, toJournalEntry } from '../../domain/journalForm';
 import { LIMITS } from '../../domain/limits';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
-import { usePalette } from '../../styles';
-import { DateField, Icon, MissingRecord, RowGroup, SwitchRow, TextField } from '../common';
+import { DateField, MissingRecord, TextField } from '../common';
 import { EditorPage } from '../editor';
 
 const REFLECTIONS = ['wentWell', 'noticed', 'nextFocus'] as const;
 
 function JournalForm({ route }: { route: RecordRoute<'journalEntries'> }): ReactElement {
     const { t } = useWording();
-    const { amber } = usePalette().tint;
-    const { control, submit, remove } = useRecordEditor(route, {
+    const { control, formState, submit, remove } = useRecordEditor(route, {
         schemaFor: journalSchema,
         defaultValues: journalDraft(route.date, route.record),
         toRecord: toJournalEntry,
@@ -56,18 +55,9 @@ function JournalForm({ route }: { route: RecordRoute<'journalEntries'> }): React
             <Controller
                 control={control}
                 name="remindNext"
-                render={({ field }) => (
-                    <RowGroup style={field.value && { backgroundColor: amber.fill, borderColor: amber.border }}>
-                        <SwitchRow
-                            title={t('journal.remindNext')}
-                            subtitle={t('journal.remindNextHint')}
-                            leading={<Icon name="crosshairs" color={amber.text} />}
-                            value={field.value}
-                            onChange={field.onChange}
-                            testID="journal-remind"
-                        />
-                    </RowGroup>
-                )}
+                // After a refused save, switching off also clears the message under an empty focus.
+                rules={{ deps: formState.isSubmitted ? 'nextFocus' : undefined }}
+                render={({ field }) => <RemindSwitch value={field.value} onChange={field.onChange} />}
             />
         </EditorPage>
     );

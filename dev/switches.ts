@@ -10,6 +10,8 @@ export interface Switches {
     purchase?: PurchaseOutcome;
     /** Every billing call fails. */
     store?: 'offline';
+    /** No mail service, as in a release without an endpoint. */
+    mail?: 'none';
     notifications?: 'denied';
     ads?: 'fail';
     storage?: 'fail';

@@ -1,1 +1,1 @@
-export { createStoreBilling, type ProductIds } from './storeBilling';
+export { createStoreBilling } from './storeBilling';

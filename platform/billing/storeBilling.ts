@@ -15,13 +15,11 @@ import { failureOf, openPurchaseSheet } from './purchaseSheet';
 import type { Entitlement } from '../../src/domain/entitlement';
 import { type Billing, BILLING_PERIODS, type BillingPeriod, type PurchaseOutcome } from '../../src/services/billing';
 
-export type ProductIds = Record<BillingPeriod, string>;
-
 // The store's list can lag behind a purchase, and the network can drop right after one.
 const FRESH_PURCHASE_MS = 60_000;
 
 /** The App Store and Google Play, through expo-iap. In a browser and in Expo Go the store is unreachable. */
-export function createStoreBilling(productIds: ProductIds): Billing {
+export function createStoreBilling(productIds: Record<BillingPeriod, string>): Billing {
     const skus = Object.values(productIds);
     const finishedIds = new Set<string>();
     let deliveries: { remove(): void } | undefined;

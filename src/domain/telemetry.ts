@@ -6,6 +6,8 @@ export type EventName =
     | 'goal_changed'
     | 'record_saved'
     | 'record_deleted'
+    | 'drill_saved'
+    | 'set_saved'
     | 'backup_restored'
     | 'purchase_completed';
 

@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
 
 import { useAppDispatch } from './store';
-import { useWithAccount } from './useWithAccount';
+import { useDetour } from './useDetour';
 import type { Account } from '../domain/entitlement';
+import { selectAccount } from '../state/account/selectors';
 import type { PurchaseResult } from '../state/premium/slice';
 import { buyPremium, restorePremium, type RestoreResult } from '../state/premium/thunks';
 
@@ -20,7 +21,7 @@ export interface Checkout {
 /** Buying and restoring: one at a time, and signed in first. */
 export function useCheckout(onResult: (result: CheckoutResult) => void): Checkout {
     const dispatch = useAppDispatch();
-    const withAccount = useWithAccount();
+    const withAccount = useDetour(selectAccount, '/account');
     const [busyWith, setBusyWith] = useState<Errand | null>(null);
     // Two taps can arrive before the first has disabled the button.
     const isRunning = useRef(false);

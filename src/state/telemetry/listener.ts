@@ -1,10 +1,12 @@
 import type { EventName } from '../../domain/telemetry';
+import { drillSaved } from '../drills/slice';
 import { changeSaved, documentReplaced } from '../log/actions';
 import { goalChanged, practiceLogged, restMarked, swingsDeleted, swingsUndone } from '../practice/slice';
 import { selectSettings } from '../preferences/selectors';
 import { purchaseEnded } from '../premium/slice';
 import { recordDeleted, recordSaved } from '../records/slice';
 import { appResumed } from '../runtime/slice';
+import { setSaved } from '../sets/slice';
 import type { StartListening } from '../types';
 import { reportCrash, reportEvent } from './thunks';
 
@@ -17,6 +19,8 @@ const EVENTS: Partial<Record<string, EventName>> = {
     [recordSaved.type]: 'record_saved',
     [recordDeleted.type]: 'record_deleted',
     [swingsDeleted.type]: 'record_deleted',
+    [drillSaved.type]: 'drill_saved',
+    [setSaved.type]: 'set_saved',
     [documentReplaced.type]: 'backup_restored',
 };
 

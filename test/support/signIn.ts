@@ -1,6 +1,6 @@
 import { byId } from './browser';
 
-export const ADDRESS = 'player@example.com';
+const ADDRESS = 'player@example.com';
 
 /** Returns the code, which the mail stand-in prints to the browser's console. */
 export async function askForCode(page) {

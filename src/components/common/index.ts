@@ -14,6 +14,7 @@ export { Icon, type IconName } from './Icon';
 export { IconAction } from './IconAction';
 export { KIND_ICONS, IconTile } from './IconTile';
 export { ListRow } from './ListRow';
+export { LongList } from './LongList';
 export { MissingRecord } from './MissingRecord';
 export { NoticeHost } from './NoticeHost';
 export { Page } from './Page';

@@ -4,7 +4,6 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { DateHeading } from './DateHeading';
 import { ListFilters, type ListFiltersProps } from './ListFilters';
-import { LongList } from './LongList';
 import { NothingListed } from './NothingListed';
 import { RecordPane } from './RecordPane';
 import { RecordRow } from './RecordRow';
@@ -14,7 +13,7 @@ import { useFormFactor } from '../../hooks/useFormFactor';
 import { useHistorySearch } from '../../hooks/useHistorySearch';
 import { openRecord } from '../../hooks/useRecordActions';
 import { space } from '../../styles';
-import { GroupedRow } from '../common';
+import { GroupedRow, LongList } from '../common';
 
 // A browser takes any scroll for a drag, even the one caused by results getting fewer.
 const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';

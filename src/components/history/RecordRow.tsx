@@ -71,7 +71,9 @@ export const RecordRow = memo(function RecordRow({ record, onOpen, query = '', i
             onSwipeableClose={onClosed}
             // Behind a closed row, buttons would still be stops for a keyboard and a screen reader.
             renderRightActions={() => (
-                <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>{isSwiped && <SwipeButtons actions={actions} onAction={act} />}</View>
+                <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
+                    {isSwiped && <SwipeButtons actions={actions} onAction={act} />}
+                </View>
             )}
             childrenContainerStyle={isCurrent ? styles.current : styles.face}
         >

@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
         justifyContent: 'space-between',
         columnGap: space.sm,
         minHeight: 28,

@@ -1,40 +1,43 @@
 import { useEffect } from 'react';
-import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
+import type { DefaultValues, Path } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { showNotice } from './notices';
 import { useAppDispatch, useAppSelector } from './store';
-import { useAsk } from './useAsk';
+import { useAskToDelete } from './useAskToDelete';
 import { type EditorForm, useEditorForm } from './useEditorForm';
 import type { RecordRoute } from './useRecordRoute';
-import { useServices } from './useServices';
 import { useWording } from './useWording';
 import type { RecordIn, RecordList } from '../domain/days';
 import type { DateKey } from '../domain/records';
-import { deleteRecord, saveRecord } from '../state/records/thunks';
+import { deleteRecord } from '../state/records/thunks';
 import { selectToday } from '../state/runtime/selectors';
+import type { SavingThunk } from '../state/types';
 
-interface RecordEditorOptions<List extends RecordList, Draft extends FieldValues, Values> {
+type DatedDraft = { date: DateKey };
+
+interface RecordEditorOptions<List extends RecordList, Draft extends DatedDraft, Values> {
     schemaFor(latestDate: DateKey): z.ZodType<Values, Draft>;
     defaultValues: DefaultValues<Draft>;
-    toRecord(id: string, values: Values, before?: RecordIn<List>): RecordIn<List>;
-    words: { saved: string; deleteTitle: string; deleteMessage: string };
+    saveWith(values: Values, before?: RecordIn<List>): SavingThunk;
+    savedNotice?: string;
 }
 
-export type RecordEditor<Draft extends FieldValues, Values> = EditorForm<Draft, Values> & {
+export type RecordEditor<Draft extends DatedDraft, Values> = EditorForm<Draft, Values> & {
     /** Asks, deletes and leaves. Absent for a new record. */
     remove?(): Promise<void>;
 };
 
+const KINDS = { drillEntries: 'drill', journalEntries: 'journal', games: 'game' } as const;
+
 /** The form that adds, changes, moves or deletes one dated record. */
-export function useRecordEditor<List extends RecordList, Draft extends FieldValues, Values>(
+export function useRecordEditor<List extends RecordList, Draft extends DatedDraft, Values>(
     { list, date, record: before }: RecordRoute<List>,
-    { schemaFor, defaultValues, toRecord, words }: RecordEditorOptions<List, Draft, Values>
+    { schemaFor, defaultValues, saveWith, savedNotice }: RecordEditorOptions<List, Draft, Values>
 ): RecordEditor<Draft, Values> {
-    const { t } = useWording();
-    const { device } = useServices();
+    const { t, date: wordDate } = useWording();
     const dispatch = useAppDispatch();
-    const ask = useAsk();
+    const askToDelete = useAskToDelete();
     const today = useAppSelector(selectToday);
     // A record made in another time zone may be dated after today, and may keep that date.
     const latestDate = before && date > today ? date : today;
@@ -43,9 +46,8 @@ export function useRecordEditor<List extends RecordList, Draft extends FieldValu
         schema: schemaFor(latestDate),
         defaultValues,
         async save(values) {
-            const record = toRecord(before?.id ?? device.uuid(), values, before);
-            const saved = await dispatch(saveRecord({ list, record, previousDate: before?.date }));
-            if (saved) showNotice({ text: words.saved });
+            const saved = await dispatch(saveWith(values, before));
+            if (saved && savedNotice) showNotice({ text: savedNotice });
             return saved;
         },
     });
@@ -57,9 +59,10 @@ export function useRecordEditor<List extends RecordList, Draft extends FieldValu
     }, [date, latestDate, trigger]);
 
     async function remove(id: string): Promise<void> {
-        const question = { title: words.deleteTitle, message: words.deleteMessage, acceptLabel: t('common.delete') };
-        if (!(await ask({ ...question, destructive: true }))) return;
-        if (await dispatch(deleteRecord({ list, date, id }))) form.leave();
+        const kind: (typeof KINDS)[RecordList] = KINDS[list];
+        const title = t(`history.delete.${kind}.title`);
+        const message = t(`history.delete.${kind}.message`, { date: wordDate(date, 'withYear') });
+        if (await askToDelete({ title, message }, deleteRecord({ list, date, id }))) form.leave();
     }
 
     return { ...form, remove: before && (() => remove(before.id)) };

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { OpponentField } from './OpponentField';
 import { PlateAppearancesField } from './PlateAppearancesField';
 import { ScoreFields } from './ScoreFields';
-import { blankGameDraft, gameDraft, gameSchema, toGame } from '../../domain/gameForm';
+import { blankGameDraft, gameDraft, gameSchema } from '../../domain/gameForm';
 import { GAME_TYPES } from '../../domain/records';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
+import { saveGame } from '../../state/games/thunks';
 import { DateField, MissingRecord, PickerField } from '../common';
 import { EditorPage } from '../editor';
 
@@ -19,12 +20,8 @@ function GameForm({ route }: { route: RecordRoute<'games'> }): ReactElement {
     const { control, submit, remove } = useRecordEditor(route, {
         schemaFor: gameSchema,
         defaultValues: route.record ? gameDraft(route.record) : blankGameDraft(route.date, startingType),
-        toRecord: toGame,
-        words: {
-            saved: t('games.editor.saved'),
-            deleteTitle: t('games.editor.deleteTitle'),
-            deleteMessage: t('games.editor.deleteMessage'),
-        },
+        saveWith: saveGame,
+        savedNotice: t('games.editor.saved'),
     });
     const title = t(route.record ? 'games.editor.editTitle' : 'games.editor.newTitle');
     const types = GAME_TYPES.map((value) => ({ value, label: t(`baseball.gameType.${value}`) }));

@@ -1,4 +1,4 @@
 export { GameEditScreen } from './GameEditScreen';
 export { GameLine } from './GameLine';
 export { GamesScreen } from './GamesScreen';
-export { OUTCOME_TINTS, OutcomeTile } from './OutcomeTile';
+export { OUTCOME_TINTS } from './OutcomeTile';

@@ -3,11 +3,12 @@ import { Controller } from 'react-hook-form';
 
 import { MoodScale } from './MoodScale';
 import { RemindSwitch } from './RemindSwitch';
-import { journalDraft, journalSchema, toJournalEntry } from '../../domain/journalForm';
+import { journalDraft, journalSchema } from '../../domain/journalForm';
 import { LIMITS } from '../../domain/limits';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
+import { saveJournalEntry } from '../../state/journal/thunks';
 import { DateField, MissingRecord, TextField } from '../common';
 import { EditorPage } from '../editor';
 
@@ -18,8 +19,8 @@ function JournalForm({ route }: { route: RecordRoute<'journalEntries'> }): React
     const { control, formState, submit, remove } = useRecordEditor(route, {
         schemaFor: journalSchema,
         defaultValues: journalDraft(route.date, route.record),
-        toRecord: toJournalEntry,
-        words: { saved: t('journal.saved'), deleteTitle: t('journal.deleteTitle'), deleteMessage: t('journal.deleteMessage') },
+        saveWith: saveJournalEntry,
+        savedNotice: t('journal.saved'),
     });
 
     return (

@@ -27,8 +27,6 @@ export const games = defineStrings(
             side: { teamScore: 'Us', oppScore: 'Them' },
             runs: { teamScore: 'Our score', oppScore: 'Their score' },
             saved: 'Game saved',
-            deleteTitle: 'Delete this game?',
-            deleteMessage: 'Its plate appearances are deleted with it. This cannot be undone.',
         },
         appearances: {
             title: 'Plate appearances',
@@ -81,8 +79,6 @@ export const games = defineStrings(
             side: { teamScore: '自チーム', oppScore: '相手' },
             runs: { teamScore: '自チームの得点', oppScore: '相手の得点' },
             saved: '試合を保存しました',
-            deleteTitle: 'この試合を削除しますか？',
-            deleteMessage: '打席の記録もいっしょに削除されます。元には戻せません。',
         },
         appearances: {
             title: '打席',

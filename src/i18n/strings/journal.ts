@@ -6,8 +6,6 @@ export const journal = defineStrings(
         write: 'Write journal',
         andGames: 'Journal and games',
         saved: 'Journal saved',
-        deleteTitle: 'Delete this journal entry?',
-        deleteMessage: 'This cannot be undone.',
         prompt: {
             note: 'One line is enough. You can add more later.',
             wentWell: 'What do you want to keep doing?',
@@ -30,8 +28,6 @@ export const journal = defineStrings(
         write: 'ノートを書く',
         andGames: 'ノートと試合',
         saved: 'ノートを保存しました',
-        deleteTitle: 'このノートを削除しますか？',
-        deleteMessage: '削除すると元に戻せません。',
         prompt: {
             note: 'ひとことだけでも保存できます。続きはあとから書けます。',
             wentWell: 'これからも続けたいことは？',

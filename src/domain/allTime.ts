@@ -1,4 +1,4 @@
-import { dayOfMonth } from './dates';
+import { dayOfMonth, monthOf } from './dates';
 import { allTimeSwings, daysNewestFirst, daysOf, hasRecord, pagesOf, swingsInMonth, swingsOn } from './days';
 import type { LogDocument, MonthPage, Months } from './document';
 import { type DrillTotal, drillTotals, tallyDrills } from './drillTotals';
@@ -49,6 +49,16 @@ export function daysInARow(months: Months, today: DateKey): DaysInARow {
         }
     }
     return runs;
+}
+
+/** The all-time total as it stood at the end of a day. */
+export function swingsThrough(months: Months, date: DateKey): number {
+    const earlierPages = Object.entries(months).filter(([month]) => month < monthOf(date));
+    const lastDays = daysOf(months[monthOf(date)] ?? {}).filter((day) => day.date <= date);
+    return [...earlierPages.map(([, page]) => swingsInMonth(page)), ...lastDays.map(swingsOn)].reduce(
+        (sum, swings) => sum + swings,
+        0
+    );
 }
 
 /** Today, or a later day whose records were made in another time zone. */

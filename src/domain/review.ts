@@ -1,3 +1,4 @@
+import { swingsThrough } from './allTime';
 import { type GamesSummary, summariseGames } from './batting';
 import type { Period } from './dates';
 import { daysIn } from './days';
@@ -28,6 +29,8 @@ export interface Review {
     summary: PeriodSummary;
     barUnit: BarUnit;
     bars: SwingBar[];
+    /** As it stood when the period ended. */
+    allTimeSwings: number;
     milestones: { threshold: number; reachedOn: DateKey }[];
     gamesByType: { type: GameType; games: GamesSummary }[];
     latestGames: Selection<Game>;
@@ -75,6 +78,7 @@ export function reviewPeriod(log: LogDocument, period: Period, today: DateKey): 
         summary,
         barUnit,
         bars: barsOf(summary, barUnit),
+        allTimeSwings: swingsThrough(log.months, period.end),
         milestones: milestonesOf(log.months).flatMap(({ threshold, reachedOn }) =>
             reachedOn && isWithin(reachedOn, period) ? [{ threshold, reachedOn }] : []
         ),

@@ -20,6 +20,8 @@ const DATE_PATTERNS = {
     weekday: { en: 'ddd', ja: 'ddd' },
     /** January 2027 */
     month: { en: 'MMMM YYYY', ja: 'YYYY年M月' },
+    /** Jan 2027 */
+    monthBrief: { en: 'MMM YYYY', ja: 'YYYY年M月' },
     /** January */
     monthName: { en: 'MMMM', ja: 'M月' },
     /** Jan */

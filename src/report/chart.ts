@@ -7,7 +7,7 @@ import type { DateStyle, Wording } from '../i18n/wording';
 
 const WIDTH = 680;
 const HEIGHT = 190;
-const PLOT = { left: 52, top: 16, bottom: 168 };
+const PLOT = { left: 52, right: 658, top: 16, bottom: 168 };
 const WIDEST_BAR = 40;
 const BAR_SHARE = 0.7;
 /** Up to this many bars, each has its date; beyond, the dates thin out. */
@@ -16,7 +16,7 @@ const MOST_LONG_DATES = 7;
 const DIGIT_WIDTH = 6;
 
 function dateStyleOf({ barUnit, bars }: Review): DateStyle {
-    if (barUnit === 'month') return bars.length <= MOST_DATED_BARS ? 'monthShort' : 'month';
+    if (barUnit === 'month') return bars.length <= MOST_DATED_BARS ? 'monthShort' : 'monthBrief';
     return barUnit === 'day' ? 'short' : 'year';
 }
 
@@ -24,12 +24,13 @@ function drawing(review: Review, goal: number | null, { t, date, number }: Wordi
     const { bars, barUnit } = review;
     const highest = Math.max(...bars.map(({ swings }) => swings));
     const { top, ticks } = scaleFor(Math.max(highest, goal ?? 0));
-    const slot = (WIDTH - PLOT.left) / bars.length;
+    const slot = (PLOT.right - PLOT.left) / bars.length;
     const width = Math.min(slot * BAR_SHARE, WIDEST_BAR);
     const hasRoomForFigures = number(highest).length * DIGIT_WIDTH <= slot;
     const mostDates = bars.length <= MOST_DATED_BARS ? MOST_DATED_BARS : MOST_LONG_DATES;
     const y = (swings: number): number => PLOT.bottom - (swings / top) * (PLOT.bottom - PLOT.top);
-    const rule = (swings: number, look: string): Markup => html`<path class="${look}" d="M${PLOT.left} ${y(swings)}H${WIDTH}" />`;
+    const rule = (swings: number, look: string): Markup =>
+        html`<path class="${look}" d="M${PLOT.left} ${y(swings)}H${PLOT.right}" />`;
 
     const axis = ticks.map((tick) => [
         rule(tick, 'rule'),

@@ -52,9 +52,7 @@ function resultLine(game: Game, wording: Wording): Markup {
         <td class="start">${date(game.date, 'withYear')}</td>
         <td class="text">${opponentName(wording, game)}</td>
         <td class="start">${t(`baseball.gameType.${game.type}`)}</td>
-        <td class="start">
-            <b class="outcome ${outcome}">${t(`baseball.outcomeShort.${outcome}`)}</b>${scoreLine(game)}
-        </td>
+        <td class="start"><b class="outcome ${outcome}">${t(`baseball.outcomeShort.${outcome}`)}</b>${scoreLine(game)}</td>
         <td>${plateAppearances > 0 ? t('baseball.hitsForAtBats', { hits, atBats }) : NO_FIGURE}</td>
     </tr>`;
 }
@@ -68,7 +66,7 @@ export function gameResults({ latestGames: { shown, total } }: Review, wording: 
             <thead>
                 <tr>
                     <th class="start">${t('common.date')}</th>
-                    <th class="start">${t('report.column.opponent')}</th>
+                    <th class="start opponent">${t('report.column.opponent')}</th>
                     <th class="start">${t('report.column.type')}</th>
                     <th class="start">${t('report.column.score')}</th>
                     <th>${t('report.column.batting')}</th>

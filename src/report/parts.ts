@@ -1,10 +1,12 @@
 import { type Content, html, type Markup } from './markup';
 
+export type Fact = [name: string, value: string];
+
 export const heading = (title: string, note: string | false = false): Markup =>
     html`<h2>${title}${note && html`<small>${note}</small>`}</h2>`;
 
 /** A titled list of names and their values; nothing without any. */
-export function factList(title: string, facts: [name: string, value: Content][]): Content {
+export function factList(title: string, facts: Fact[]): Content {
     const rows = facts.map(
         ([name, value]) =>
             html`<tr>

@@ -1,5 +1,6 @@
 import { type Content, html } from './markup';
-import { factList } from './parts';
+import { type Fact, factList } from './parts';
+import { nextThreshold } from '../domain/milestones';
 import type { Review } from '../domain/review';
 import type { Wording } from '../i18n/wording';
 
@@ -13,14 +14,18 @@ function goals({ summary: { swingDays, goalsMet } }: Review, { t, amount }: Word
     ]);
 }
 
-function milestones(review: Review, { t, date, threshold }: Wording): Content {
-    return factList(
-        t('progress.allTime.milestones'),
-        review.milestones.map((milestone) => [
-            t('report.milestone', { threshold: threshold(milestone.threshold) }),
-            date(milestone.reachedOn, 'withYear'),
-        ])
-    );
+function milestones(review: Review, { t, date, amount, threshold }: Wording): Content {
+    const { allTimeSwings, summary } = review;
+    if (allTimeSwings === 0) return false;
+    const reached = review.milestones.map((milestone): Fact => [
+        t('shell.milestone', { threshold: threshold(milestone.threshold) }),
+        date(milestone.reachedOn, 'withYear'),
+    ]);
+    return factList(t('progress.allTime.milestones'), [
+        ...reached,
+        [t('report.allTimeOn', { date: date(summary.period.end, 'short') }), amount(allTimeSwings, 'swings')],
+        [t('report.nextMilestone'), amount(nextThreshold(allTimeSwings), 'swings')],
+    ]);
 }
 
 function drills({ summary }: Review, { t, amount }: Wording): Content {

@@ -19,10 +19,10 @@ export function styleSheet(): Markup {
         .title { align-items: center; }
         .kicker { color: ${board.amber}; font-weight: bold; letter-spacing: 0.08em; text-transform: uppercase; }
         .mark { flex: none; width: 64px; height: 64px; }
-        .figures { align-items: flex-end; margin-top: 14px; padding-top: 10px; border-top: 1px solid ${board.track}; font-size: 11px; }
-        .figures b { display: block; color: ${board.chalk}; font-size: 26px; line-height: 1.25; }
+        .figures { margin-top: 14px; padding-top: 10px; border-top: 1px solid ${board.track}; font-size: 11px; }
+        .figures b { display: block; color: ${board.chalk}; font-size: 26px; line-height: 34px; }
         .figures b { font-family: 'Avenir Next Condensed', sans-serif-condensed, 'Arial Narrow', Arial, sans-serif; }
-        .figures p:first-child b { color: ${board.amber}; font-size: 44px; line-height: 1; }
+        .figures p:first-child b { color: ${board.amber}; font-size: 40px; line-height: 44px; }
 
         h2 { padding-bottom: 4px; border-bottom: 2px solid ${board.navy}; color: ${board.navy}; font-size: 14px; }
         .columns { display: flex; gap: 28px; }
@@ -35,12 +35,13 @@ export function styleSheet(): Markup {
         tfoot { background: ${page}; font-weight: bold; }
         .start, .text { text-align: left; }
         .text { white-space: normal; overflow-wrap: anywhere; }
+        .opponent { width: 38%; }
         .outcome { display: inline-block; width: 22px; margin-right: 8px; border-radius: 5px; text-align: center; }
         .W { background: ${tint.success.fill}; color: ${tint.success.text}; }
         .L { background: ${tint.danger.fill}; color: ${tint.danger.text}; }
         .T { background: ${tint.neutral.fill}; color: ${tint.neutral.text}; }
 
-        .chart { display: block; width: 100%; margin-top: 6px; overflow: visible; }
+        .chart { display: block; width: 100%; margin-top: 6px; }
         .chart text { fill: ${muted}; font-size: 11px; text-anchor: middle; }
         .chart .tick { text-anchor: end; }
         .chart .count { fill: ${text}; stroke: ${card}; stroke-width: 3px; paint-order: stroke; font-size: 9.5px; }

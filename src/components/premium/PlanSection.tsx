@@ -62,8 +62,8 @@ export function PlanSection(): ReactElement {
                 title={t('account.title')}
                 leading={<Icon name="account-circle-outline" />}
                 trailing={
-                    <AppText variant="bodySmall" tone="muted" numberOfLines={1} style={styles.account}>
-                        {account ? (account.email ?? t('account.deviceOnly')) : t('account.signedOut')}
+                    <AppText variant="bodySmall" tone="muted" style={styles.account}>
+                        {t(account ? 'account.signedIn' : 'account.signedOut')}
                     </AppText>
                 }
                 chevron
@@ -77,5 +77,5 @@ export function PlanSection(): ReactElement {
 const styles = StyleSheet.create({
     status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md, padding: 14 },
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-    account: { maxWidth: '45%' },
+    account: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -3,6 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const account = defineStrings(
     {
         title: 'Account',
+        signedIn: 'Signed in',
         signedOut: 'Not signed in',
         deviceOnly: 'This device only',
         noDetails: 'It holds no name or address.',
@@ -49,6 +50,7 @@ export const account = defineStrings(
     },
     {
         title: 'アカウント',
+        signedIn: 'ログイン中',
         signedOut: '未ログイン',
         deviceOnly: 'この端末のみ',
         noDetails: '名前やメールアドレスは含まれません。',
@@ -92,7 +94,7 @@ export const account = defineStrings(
         signOut: { label: 'ログアウト', question: 'ログアウトしますか？', accept: 'ログアウト', done: 'ログアウトしました' },
         delete: {
             label: 'アカウントを削除',
-            question: 'アカウントを削除しますか？',
+            question: '本当に削除しますか？',
             accept: '削除',
             done: 'アカウントを削除しました',
         },

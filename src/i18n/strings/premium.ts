@@ -13,7 +13,7 @@ export const premium = defineStrings(
         benefit: {
             sets: 'Unlimited practice sets',
             compare: 'Compare any two periods',
-            gameTypes: 'Official and practice games side by side',
+            gameTypes: 'Official vs practice game stats',
             reports: 'PDF review reports',
             noAds: 'No ads',
         },
@@ -50,14 +50,14 @@ export const premium = defineStrings(
             freeDetail: 'Logging and full history are always free.',
             until: 'Premium until {{date}}',
             active: 'Your subscription is active.',
-            ended: 'Premium has ended. All your records and sets are still here.',
+            ended: 'Premium has ended. Your records are all here.',
         },
         privacy: {
             title: 'Privacy',
             analyticsOn: 'Usage analytics',
             crashOn: 'Crash reports',
             promise:
-                'Analytics send only event names and counts. Crash reports send only the kind of error and where in the app it happened. Nothing you write is included.',
+                'Analytics send only event names and counts. Crash reports send the kind of error, where it happened and the app’s version. Nothing you write is included.',
         },
     },
     {
@@ -109,14 +109,14 @@ export const premium = defineStrings(
             freeDetail: '記録と履歴は無料です。',
             until: '{{date}}までプレミアムを利用できます',
             active: 'サブスクリプションは有効です。',
-            ended: 'プレミアムは終了しました。記録と練習セットはすべて残っています。',
+            ended: 'プレミアムは終了しました。記録は残っています。',
         },
         privacy: {
             title: 'プライバシー',
             analyticsOn: '利用状況の分析',
             crashOn: 'クラッシュレポート',
             promise:
-                '利用状況の分析は操作の種類と回数だけを、クラッシュレポートはエラーの種類と発生箇所だけを送信します。入力した文章は含まれません。',
+                '利用状況の分析は操作の種類と回数だけを、クラッシュレポートはエラーの種類、発生箇所、アプリのバージョンを送信します。入力した文章は含まれません。',
         },
     }
 );

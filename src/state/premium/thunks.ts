@@ -20,14 +20,21 @@ function adopt(answer: Entitlement): AppThunk {
     };
 }
 
-/** A store that cannot be reached changes nothing. */
-export function refreshEntitlement(): AppThunk<Promise<void>> {
+/** Resolves false, having changed nothing, if the store cannot be reached. */
+function askStore(question: 'getEntitlement' | 'restore'): AppThunk<Promise<boolean>> {
     return async (dispatch, getState, { services }) => {
         const before = getState().premium.answer;
-        const answer = await services.billing.getEntitlement().catch(() => null);
+        const answer = await services.billing[question]().catch(() => null);
         // A slow "no" must not undo a purchase that was made while it was on its way.
         const isOvertaken = getState().premium.answer !== before;
         if (answer && (answer.premium || !isOvertaken)) dispatch(adopt(answer));
+        return answer !== null;
+    };
+}
+
+export function refreshEntitlement(): AppThunk<Promise<void>> {
+    return async (dispatch) => {
+        await dispatch(askStore('getEntitlement'));
     };
 }
 
@@ -44,10 +51,8 @@ export function buyPremium(productId: string, appUserId: string): AppThunk<Promi
 }
 
 export function restorePremium(): AppThunk<Promise<RestoreResult>> {
-    return async (dispatch, getState, { services }) => {
-        const answer = await services.billing.restore().catch(() => null);
-        if (!answer) return 'unreachable';
-        dispatch(adopt(answer));
+    return async (dispatch, getState) => {
+        if (!(await dispatch(askStore('restore')))) return 'unreachable';
         return selectIsPremium(getState()) ? 'restored' : 'nothingToRestore';
     };
 }

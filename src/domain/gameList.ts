@@ -1,5 +1,5 @@
 import { monthOf } from './dates';
-import { daysOf, pagesOf } from './days';
+import { pagesOf } from './days';
 import type { MonthPage, Months } from './document';
 import { memoByIdentity } from './memo';
 import type { Game, GameType, MonthKey } from './records';
@@ -23,9 +23,9 @@ export function numberGames(gamesOfDay: readonly Game[]): NumberedGame[] {
 }
 
 const gamesIn = memoByIdentity((page: MonthPage): readonly NumberedGame[] =>
-    daysOf(page)
+    Object.values(page)
         .filter(({ games }) => games.length > 0)
-        .reverse()
+        .sort((a, b) => (a.date < b.date ? 1 : -1))
         .flatMap(({ games }) => numberGames(games))
 );
 

@@ -40,7 +40,7 @@ test('a refused game keeps its input, saves once mended, and can be moved to ano
         await byId(page, 'date-field').click();
         await byId(page, `react-native-paper-dates-day-2027-0-${day}`).click();
     };
-    await page.goto('/game?date=2027-01-08');
+    await page.goto('/game?date=9999-12-31');
     await enterGame(page, '100', '', ['homeRun']);
     await byId(page, 'game-save').click();
     await expect(byText(page, 'Choose today or an earlier date.')).toBeInViewport();
@@ -68,5 +68,30 @@ test('the result grid stays where it is while plate appearances are added, chose
         await byId(page, id).click();
         expect(await grid.boundingBox()).toEqual(place);
     }
+    await expectAccessible(page);
+});
+
+test('the list keeps its place while a game is edited, and shows the change', async ({ page }) => {
+    await page.goto('/games?sample=season');
+    const november = byId(page, 'games-month-2026-11');
+    await november.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    const game = byId(page, 'game-line').filter({ hasText: 'Nov 14' });
+    await game.click();
+    await byId(page, 'game-opponent').fill('Renamed');
+    await byId(page, 'game-save').click();
+    await expect(game).toContainText('Renamed');
+    await expect(game).toBeInViewport();
+});
+
+test('a game deleted from Today is gone from the Games tab that was already open', async ({ page }) => {
+    await page.goto('/games');
+    await byId(page, 'new-game').click();
+    await enterGame(page, '2', '1');
+    await byId(page, 'game-save').click();
+    await expect(byId(page, 'games-played')).toHaveText('1');
+    await byId(page, 'tab-today').click();
+    await expect(byId(page, 'games-played')).toHaveCount(0);
+    for (const id of ['game-line', 'game-delete', 'confirm-accept', 'tab-games']) await byId(page, id).click();
+    await expect(byText(page, 'No games yet')).toBeVisible();
     await expectAccessible(page);
 });

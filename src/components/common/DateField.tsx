@@ -59,7 +59,7 @@ export function DateBox({ label, value, onChange, invalid, ref, testID = 'date-f
                     mode="single"
                     locale={language}
                     label={label}
-                    date={toLocalDate(value)}
+                    date={toLocalDate(value > today ? today : value)}
                     validRange={{ endDate: toLocalDate(today) }}
                     inputEnabled={false}
                     onDismiss={() => setOpen(false)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +9,7 @@ import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectGamesByMonth } from '../../state/games/selectors';
 import { radius, size, space, themedStyles } from '../../styles';
-import { AppText, BlankSlate, GroupedRow, Heading, KIND_ICONS } from '../common';
+import { AppText, BlankSlate, GroupedRow, Heading, KIND_ICONS, LongList } from '../common';
 
 interface GameListProps {
     filter: GameFilter;
@@ -28,9 +27,6 @@ interface Row {
 const rowsOf = (section: MonthOfGames): Row[] => [{ section }, ...section.games.map((line) => ({ section, line }))];
 const typeOf = ({ line }: Row): string => (line ? 'game' : 'month');
 const keyOf = (row: Row): string => `${typeOf(row)}:${row.line?.game.id ?? row.section.month}`;
-
-// By default the list holds its rows still, which would leave a new game out of sight above them.
-const FOLLOW_NEW_ROWS = { disabled: true };
 
 function MonthHeading({ section }: Row): ReactElement {
     const { t, date } = useWording();
@@ -65,12 +61,11 @@ export function GameList({ filter, floatsAddButton, header, footer }: GameListPr
 
     return (
         <View style={styles.pane}>
-            <FlashList
+            <LongList
                 data={rows}
                 renderItem={renderRow}
                 keyExtractor={keyOf}
                 getItemType={typeOf}
-                maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
                 ListHeaderComponent={header}
                 ListHeaderComponentStyle={styles.block}
                 ListEmptyComponent={

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     slot: {
         flexGrow: 1,
         minWidth: 50,
-        paddingHorizontal: space.xs,
+        paddingHorizontal: 2,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radius.sm,

@@ -10,6 +10,7 @@ interface SplitRowProps {
     label: string;
     spokenLabel?: string;
     figureFor(type: GameType): string;
+    spokenFor?(type: GameType): string;
     /** The length of a bar that grows out from the label, 0 to 1. */
     barFor?(type: GameType): number;
     size?: number;
@@ -17,10 +18,11 @@ interface SplitRowProps {
 }
 
 /** One figure for official games and for practice games, either side of its label. */
-export function SplitRow({ label, spokenLabel = label, figureFor, barFor, size = 20, testID }: SplitRowProps): ReactElement {
+export function SplitRow(props: SplitRowProps): ReactElement {
+    const { label, spokenLabel = label, figureFor, spokenFor = figureFor, barFor, size = 20, testID } = props;
     const { t } = useWording();
     const styles = useSplitStyles();
-    const spoken = GAME_TYPES.map((type) => `${t(`baseball.gameType.${type}`)} ${figureFor(type)}`);
+    const spoken = GAME_TYPES.map((type) => `${t(`baseball.gameType.${type}`)} ${spokenFor(type)}`);
 
     const side = (type: GameType): ReactElement => {
         const direction = type === 'official' ? styles.leftward : styles.rightward;

@@ -6,7 +6,7 @@ import { battingAverage, type GamesSummary, resultShare } from '../../domain/bat
 import { GAME_TYPES, type GameType, PLATE_RESULTS } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
-import { spokenResult } from '../../i18n/gameWording';
+import { spokenAverage, spokenResult } from '../../i18n/gameWording';
 import { selectGamesSummary } from '../../state/games/selectors';
 import { space } from '../../styles';
 import { AppText, Icon, ListRow, RowGroup } from '../common';
@@ -18,7 +18,8 @@ interface SplitProps {
 const BATTING_COUNTS = ['plateAppearances', 'atBats', 'hits'] as const;
 
 function Totals({ split }: SplitProps): ReactElement {
-    const { t, number } = useWording();
+    const wording = useWording();
+    const { t, number } = wording;
     const colors = useSplitStyles();
     return (
         <View style={styles.section}>
@@ -33,6 +34,7 @@ function Totals({ split }: SplitProps): ReactElement {
             <SplitRow
                 label={t('baseball.stat.average')}
                 figureFor={(type) => battingAverage(split[type].batting)}
+                spokenFor={(type) => spokenAverage(wording, split[type].batting)}
                 size={34}
                 testID="split-avg"
             />

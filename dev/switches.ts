@@ -3,7 +3,7 @@ import { getLinkingURL, parse } from 'expo-linking';
 import type { PurchaseOutcome } from '../src/services/billing';
 
 export interface Switches {
-    sample?: 'season' | 'decade';
+    sample?: 'season' | 'year' | 'decade';
     /** Varies the sample. */
     seed?: string;
     premium?: 'active' | 'lapsed';

@@ -21,7 +21,17 @@ export interface SampleProfile {
     planDay(dice: Dice, daysAgo: number, weekday: number): DayPlan;
 }
 
-export const SAMPLES: Record<'season' | 'decade', SampleProfile> = {
+const HEAVY_USE: Omit<SampleProfile, 'days'> = {
+    goal: 500,
+    planDay: (_dice, daysAgo) => ({
+        taps: Array<number>(50).fill(10),
+        drills: [0, 1, 2, 3, 4],
+        journal: true,
+        game: (daysAgo * 80) % 365 < 80,
+    }),
+};
+
+export const SAMPLES: Record<'season' | 'year' | 'decade', SampleProfile> = {
     season: {
         days: 183,
         goal: 200,
@@ -37,16 +47,8 @@ export const SAMPLES: Record<'season' | 'decade', SampleProfile> = {
             };
         },
     },
-    decade: {
-        days: 3653,
-        goal: 500,
-        planDay: (_dice, daysAgo) => ({
-            taps: Array<number>(50).fill(10),
-            drills: [0, 1, 2, 3, 4],
-            journal: true,
-            game: (daysAgo * 80) % 365 < 80,
-        }),
-    },
+    year: { ...HEAVY_USE, days: 365 },
+    decade: { ...HEAVY_USE, days: 3653 },
 };
 
 const WEIGHTED_RESULTS = PLATE_RESULTS.flatMap((result) => Array<typeof result>(RESULT_ODDS[result]).fill(result));

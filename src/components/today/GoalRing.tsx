@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CircularProgressBase } from 'react-native-circular-progress-indicator';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
@@ -27,8 +27,8 @@ function Celebration({ isMet, size }: { isMet: boolean; size: number }): ReactEl
     return <Animated.View style={[StyleSheet.absoluteFill, styles.ripple, { borderRadius: size / 2 }, motion]} />;
 }
 
-export function GoalRing({ laps, size }: GoalRingProps): ReactElement {
-    const thickness = Math.round(size * 0.1);
+const SweepingRing = memo(function SweepingRing({ laps, size }: GoalRingProps): ReactElement {
+    const thickness = size / 10;
     const ring = { radius: size / 2, duration: SWEEP_MS, activeStrokeWidth: thickness, inActiveStrokeWidth: thickness };
     const isMet = laps >= 1;
     const firstLapColor = isMet ? board.green : board.amber;
@@ -54,9 +54,17 @@ export function GoalRing({ laps, size }: GoalRingProps): ReactElement {
             )}
         </View>
     );
+});
+
+/** The ring follows the count and never holds it up: not on a tap, nor at launch, when it has Reanimated to load. */
+export function GoalRing({ laps, size }: GoalRingProps): ReactElement {
+    const shownLaps = useDeferredValue<number | null>(laps, null);
+    if (shownLaps !== null) return <SweepingRing laps={shownLaps} size={size} />;
+    return <View style={[StyleSheet.absoluteFill, styles.track, { borderRadius: size / 2, borderWidth: size / 12 }]} />;
 }
 
 const styles = StyleSheet.create({
     untouchable: { pointerEvents: 'none' },
+    track: { borderColor: board.track },
     ripple: { borderWidth: 8, borderColor: board.green },
 });

@@ -61,6 +61,7 @@ export function DateBox({ label, value, onChange, invalid, ref, testID = 'date-f
                     label={label}
                     date={toLocalDate(value > today ? today : value)}
                     validRange={{ endDate: toLocalDate(today) }}
+                    allowEditing={false}
                     inputEnabled={false}
                     onDismiss={() => setOpen(false)}
                     onChange={pick}

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OutcomeTile } from './OutcomeTile';
-import { battingLine, outcomeOf } from '../../domain/batting';
+import { outcomeOf } from '../../domain/batting';
 import type { NumberedGame } from '../../domain/gameList';
 import { useWording } from '../../hooks/useWording';
-import { opponentName, scoreLine } from '../../i18n/gameWording';
+import { battingInWords, gameLabels, opponentName, scoreLine } from '../../i18n/gameWording';
 import { CONTROL_TEXT_SCALE } from '../../styles';
 import { AppText, Figure, ListRow } from '../common';
 
@@ -16,13 +16,9 @@ export function GameLine({ game, number, showsDate }: NumberedGame & { showsDate
     const { t, date } = wording;
     const outcome = outcomeOf(game);
     const opponent = opponentName(wording, game);
-    const { plateAppearances, hits, atBats } = battingLine(game.plateAppearances);
-    const batting = plateAppearances > 0 && t('baseball.hitsForAtBats', { hits, atBats });
-    const facts = [
-        showsDate && date(game.date, 'short'),
-        number && t('games.gameNumber', { number }),
-        t(`baseball.gameType.${game.type}`),
-    ].filter(Boolean);
+    const batting = battingInWords(wording, game);
+    const labels = gameLabels(wording, { game, number });
+    const facts = showsDate ? [date(game.date, 'short'), ...labels] : labels;
     return (
         <ListRow
             title={opponent}

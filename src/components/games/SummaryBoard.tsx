@@ -7,9 +7,14 @@ import { spokenAverage } from '../../i18n/gameWording';
 import { board } from '../../styles';
 import { FigureStrip, type LabelledFigure, Panel } from '../common';
 
+/** A record of more characters than this is drawn smaller, to keep the four figures on one line. */
+const SHORT_RECORD = 7;
+
 export function SummaryBoard({ summary: { played, outcomes, batting } }: { summary: GamesSummary }): ReactElement {
     const wording = useWording();
     const { t, number } = wording;
+    const record = t('baseball.winLossTie', outcomes);
+    const size = record.length > SHORT_RECORD ? 22 : 28;
     const headline: LabelledFigure[] = [
         {
             label: t('baseball.stat.average'),
@@ -19,9 +24,9 @@ export function SummaryBoard({ summary: { played, outcomes, batting } }: { summa
             tone: 'gold',
             testID: 'games-avg',
         },
-        { label: t('baseball.stat.games'), value: number(played), testID: 'games-played' },
-        { label: t('baseball.stat.winLossTie'), value: t('baseball.winLossTie', outcomes), testID: 'games-record' },
-        { label: t('baseball.stat.hits'), value: number(batting.hits), testID: 'games-hits' },
+        { label: t('baseball.stat.games'), value: number(played), size, testID: 'games-played' },
+        { label: t('baseball.stat.winLossTie'), value: record, size, testID: 'games-record' },
+        { label: t('baseball.stat.hits'), value: number(batting.hits), size, testID: 'games-hits' },
     ];
     const detail: LabelledFigure[] = [
         { label: t('baseball.stat.atBats'), value: number(batting.atBats), testID: 'games-at-bats' },

@@ -27,15 +27,18 @@ function rebuild(need: ReminderNeed | null): AppThunk<Promise<void>> {
 /** Keeps the system's reminders in line with the saved log, one step at a time. */
 export function syncReminders(startListening: StartListening): void {
     let lastNeed: ReminderNeed | null = null;
+    // While the app was away, permission may have been withdrawn and reminders delivered.
+    let hasBeenAway = false;
     let queue = Promise.resolve();
 
-    function sync(isResume: boolean): AppThunk<Promise<void>> {
+    function sync(): AppThunk<Promise<void>> {
         return async (dispatch, getState, { services, documentStore }) => {
             if (!selectIsLogOpen(getState())) return;
             // What is on disk, not on screen: a record that fails to save must cancel nothing.
             const need = reminderNeed(documentStore.saved(), toDateKey(Date.now()), new Date().getTimezoneOffset());
-            const step = isResume ? 'rebuild' : reminderStep(lastNeed, need);
+            const step = hasBeenAway ? 'rebuild' : reminderStep(lastNeed, need);
             lastNeed = need;
+            hasBeenAway = false;
             if (step === 'rebuild') await dispatch(rebuild(need));
             if (step === 'cancelToday') await services.reminders.cancelToday();
         };
@@ -44,9 +47,8 @@ export function syncReminders(startListening: StartListening): void {
     startListening({
         matcher: isAnyOf(appResumed, changeSaved, clockRead),
         effect(action, { dispatch }) {
-            queue = queue
-                .then(() => dispatch(sync(appResumed.match(action))))
-                .catch(() => void dispatch(obstacleChanged('failed')));
+            hasBeenAway ||= appResumed.match(action);
+            queue = queue.then(() => dispatch(sync())).catch(() => void dispatch(obstacleChanged('failed')));
         },
     });
 }

@@ -26,7 +26,7 @@ registerRootComponent(
         files,
         printer,
         billing: createBillingStandIn(switches, storage),
-        reminders: createRemindersStandIn(switches),
+        reminders: createRemindersStandIn(switches, console.info),
         telemetry: createTelemetryStandIn(console.info),
         mail: createMailStandIn(console.info),
         AdSlot: createAdStandIn(switches),

@@ -18,6 +18,11 @@ async function pick({ services }, text) {
     await press('restore-json');
 }
 
+async function visit(url) {
+    act(() => router.navigate(url));
+    await settle();
+}
+
 function expectRefusal(cause) {
     expect(screen.getByText('Incompatible backup')).toBeOnTheScreen();
     expect(screen.getByText(cause)).toBeOnTheScreen();
@@ -62,7 +67,8 @@ test('acceptance 10, restore: an exported file reproduces all records on a fresh
     await press('tab-today');
     expect(byId('swing-count')).toHaveTextContent('130');
     expect(screen.getByText('腰で振る⚾')).toBeVisible();
-    expect(screen.getAllByTestId('quick-log-set')).toHaveLength(5);
+    await visit('/sets');
+    expect(screen.getAllByTestId('set-card')).toHaveLength(5);
 });
 
 test('acceptance 10, restore: a malformed file shows "Incompatible backup" with its cause and changes nothing', async () => {
@@ -109,7 +115,7 @@ test('a slow file shows that the app is busy, and a double tap opens one picker'
     });
     fireEvent.press(byId('restore-json'));
     await press('restore-json');
-    expect(byId('busy')).toHaveTextContent('Checking the file…');
+    expect(byId('busy')).toHaveTextContent('Checking the file');
     await settle(3000);
     expect(screen.queryByTestId('busy')).toBeNull();
     expect(services.files.pick).toHaveBeenCalledTimes(1);
@@ -165,7 +171,7 @@ test('old unexported records bring a prompt, which only a successful export clea
     expect(byId('export-due')).toBeVisible();
     await press('export-json');
     expect(screen.queryByTestId('export-due')).toBeNull();
-    expect(byId('export-json-value')).toHaveTextContent('Last: Jan 7');
+    expect(screen.getByText('Last export: Jan 7, 2027')).toBeVisible();
 });
 
 function screensOf({ swingEntries, drillEntries, practiceSets, journalEntries, games }) {
@@ -180,7 +186,16 @@ function screensOf({ swingEntries, drillEntries, practiceSets, journalEntries, g
     ];
 }
 
-test.each(fc.sample(damagedBackup, 24).map((text, index) => [index, text]))(
+const AT_THE_EXTREMES = backupWith({
+    'swingEntries.3.date': '9999-12-31',
+    'swingEntries.4.date': '1000-01-01',
+    'games.1.date': '1000-01-01',
+    'journalEntries.0.date': '2027-01-07',
+    'journalEntries.0.id': 'a/b?c#d&e',
+    'practiceSets.0.name': '$t(common.save) {{count}}',
+}).replaceAll('"wall"', '"__proto__"');
+
+test.each([AT_THE_EXTREMES, ...fc.sample(damagedBackup, 20)].map((text, index) => [index, text]))(
     'damaged file %i is refused with the data unchanged, or opens on every screen',
     async (_index, text) => {
         const log = logOf(FORTY_SWINGS);
@@ -191,8 +206,8 @@ test.each(fc.sample(damagedBackup, 24).map((text, index) => [index, text]))(
 
         await press('confirm-accept');
         for (const url of screensOf(JSON.parse(text))) {
-            act(() => router.navigate(url));
-            await settle();
+            await visit(url);
+            if (url === '/progress') await press('progress-all-time');
             expect([app.pathname(), screen.queryByTestId('crash')]).toEqual([url.split('?')[0], null]);
             if (router.canDismiss()) act(() => router.dismissAll());
         }

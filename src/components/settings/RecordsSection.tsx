@@ -6,35 +6,36 @@ import { useExport } from '../../hooks/useExport';
 import { useRestore } from '../../hooks/useRestore';
 import { useWording } from '../../hooks/useWording';
 import { selectIsExportDue, selectLastExportOn } from '../../state/backup/selectors';
-import { selectToday } from '../../state/runtime/selectors';
-import { AppText, Heading, RowGroup } from '../common';
+import { AppText, Heading, Icon, ListRow, RowGroup } from '../common';
 import { Advice } from './Advice';
 import { RestorePrompts } from './RestorePrompts';
-import { SettingRow } from './SettingRow';
 
 export function RecordsSection(): ReactElement {
     const { t, date } = useWording();
-    const today = useAppSelector(selectToday);
     const lastExportOn = useAppSelector(selectLastExportOn);
     const isExportDue = useAppSelector(selectIsExportDue);
     const exporting = useExport();
     const restore = useRestore();
-    const lastExport = lastExportOn
-        ? t('backup.lastExport', { date: date(lastExportOn, lastExportOn.startsWith(today.slice(0, 4)) ? 'short' : 'withYear') })
-        : t('backup.neverExported');
+    const lastExport = lastExportOn ? t('backup.lastExport', { date: date(lastExportOn, 'withYear') }) : t('backup.neverExported');
 
     return (
         <>
             <Heading title={t('settings.records')} />
             <RowGroup>
-                <SettingRow
-                    icon="export-variant"
+                <ListRow
+                    leading={<Icon name="export-variant" />}
                     title={t('backup.export')}
-                    value={exporting.busyLabel ?? lastExport}
+                    subtitle={exporting.busyLabel ?? lastExport}
                     onPress={exporting.start}
                     testID="export-json"
                 />
-                <SettingRow icon="backup-restore" title={t('backup.restore')} onPress={restore.start} testID="restore-json" />
+                <ListRow
+                    leading={<Icon name="backup-restore" />}
+                    title={t('backup.restore')}
+                    subtitle={t('backup.restoreHint')}
+                    onPress={restore.start}
+                    testID="restore-json"
+                />
             </RowGroup>
             {isExportDue && (
                 <Advice

@@ -4,15 +4,16 @@ export const backup = defineStrings(
     {
         export: 'Export backup',
         restore: 'Restore from backup',
-        lastExport: 'Last: {{date}}',
-        neverExported: 'Not yet',
+        restoreHint: 'Choose an exported JSON file',
+        lastExport: 'Last export: {{date}}',
+        neverExported: 'Not exported yet',
         exportDue: 'Some records have gone {{days}} days without an export. Keep a copy somewhere safe.',
         deviceOnly:
-            'Records are kept only on this device. To move them, export a JSON backup and restore it on the new one. “Restore purchases” brings back no records.',
+            'Records are kept only on this device. To move them, export a backup and restore it on the new one. “Restore purchases” brings back no records.',
         exportFailed: 'The backup could not be exported',
         exportFailedDetail: 'Your records are unchanged. Free up some storage and try again.',
         oversize: 'This export is too large to restore',
-        busy: { exporting: 'Preparing…', checking: 'Checking the file…', restoring: 'Restoring your records…' },
+        busy: { exporting: 'Preparing the file', checking: 'Checking the file', restoring: 'Restoring your records' },
         replace: {
             title: 'Replace all data?',
             message: 'The backup of {{date}} replaces everything on this device. This cannot be undone.',
@@ -51,15 +52,16 @@ export const backup = defineStrings(
     {
         export: 'バックアップを書き出す',
         restore: 'バックアップから復元',
-        lastExport: '前回 {{date}}',
-        neverExported: '未実施',
+        restoreHint: '書き出したJSONファイルを選ぶ',
+        lastExport: '前回：{{date}}',
+        neverExported: 'まだ書き出していません',
         exportDue: '{{days}}日以上書き出していない記録があります。バックアップを安全な場所に保管しましょう。',
         deviceOnly:
-            '記録はこの端末だけに保存されます。機種変更のときは、バックアップ（JSON）を書き出し、新しい端末で復元してください。「購入を復元」では記録は戻りません。',
+            '記録はこの端末だけに保存されます。機種変更のときは、バックアップを書き出し、新しい端末で復元してください。「購入を復元」では記録は戻りません。',
         exportFailed: 'バックアップを書き出せませんでした',
         exportFailedDetail: '記録はそのままです。空き容量を確保して、もう一度お試しください。',
         oversize: 'このバックアップは大きすぎて復元できません',
-        busy: { exporting: '準備中…', checking: 'ファイルを確認しています…', restoring: '記録を復元しています…' },
+        busy: { exporting: 'ファイルを準備しています', checking: 'ファイルを確認しています', restoring: '記録を復元しています' },
         replace: {
             title: 'すべて置き換えますか？',
             message: 'この端末のデータを、{{date}}のバックアップに置き換えます。元には戻せません。',

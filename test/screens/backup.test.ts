@@ -79,7 +79,7 @@ test('acceptance 10, restore: a malformed file shows "Incompatible backup" with 
         ['', /is empty/],
         [BACKUP_TEXT.slice(0, 1500), /cut short/],
         [backupWith({ schemaVersion: 2 }), /newer version \(format 2\)/],
-        [backupWith({ 'games.1.date': '2027-02-30' }), 'The date at games[1].date is not a real date.'],
+        [backupWith({ 'games.1.date': '2027-02-30' }), /games\[1\]\.date is not a real date/],
     ]) {
         await pick(app, text);
         expectRefusal(cause);

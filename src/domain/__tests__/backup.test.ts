@@ -21,6 +21,8 @@ describe('reads like the clean file', () => {
     test.each([
         ['a byte-order mark', `\ufeff${BACKUP_TEXT}`],
         ['CRLF and tabs', JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t').replaceAll('\n', '\r\n')],
+        ['a moment in another time zone', backupWith({ 'swingEntries.0.createdAt': '2026-12-31T18:00:00+09:00' })],
+        ['a moment as a database writes it', backupWith({ exportedAt: '2027-01-06 07:00:00-0500' })],
         ['unknown keys', backupWith({ entitlement: { premium: true }, 'games.0.result': 'W', 'settings.0.theme': 'dark' })],
         [
             'plate appearances and sets out of order',
@@ -70,8 +72,8 @@ describe('refuses', () => {
         ['settings[0].reminderTime', 'wrongShape', '24:00'],
         ['games[1].date', 'impossibleDate', '2027-02-29'],
         ['dayMetas[0].date', 'impossibleDate', '__proto__'],
-        ['drillEntries[0].createdAt', 'impossibleDate', '2027-02-30T10:00:00.000Z'],
-        ['exportedAt', 'impossibleDate', 'yesterday'],
+        ['drillEntries[0].createdAt', 'impossibleMoment', '2027-02-30T10:00:00.000Z'],
+        ['exportedAt', 'impossibleMoment', 'yesterday'],
         ['swingEntries[4].id', 'duplicateId', 'swing-1'],
         ['dayMetas[1].date', 'duplicateId', '2026-12-31'],
         ['drillEntries[2].drillId', 'brokenReference', 'constructor'],

@@ -7,6 +7,7 @@ export type RefusalReason =
     | 'newerVersion'
     | 'wrongShape'
     | 'impossibleDate'
+    | 'impossibleMoment'
     | 'duplicateId'
     | 'brokenReference'
     | 'negativeDay'

@@ -10,7 +10,12 @@ import { BackupRefusal } from './refusal';
 const id = z.string().min(1);
 // Checked against the calendar when the log is assembled: once a day, not once an entry.
 const date = z.string();
-const moment = z.iso.datetime({ offset: true });
+// Kept in UTC, because records are ordered by this text. Other tools write a space for the T, or +0900 for +09:00.
+const moment = z
+    .string()
+    .overwrite((typed) => typed.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+    .pipe(z.iso.datetime({ offset: true }))
+    .transform((iso) => (/\.\d{3}Z$/.test(iso) ? iso : new Date(iso).toISOString()));
 const position = z.int().nonnegative();
 const goal = z.number().refine(isGoal);
 const score = z.number().refine(isScore);
@@ -82,7 +87,7 @@ function checked<Value>(schema: z.ZodType<Value>, value: unknown, ...path: Prope
     if (result.success) return result.data;
     const [issue] = result.error.issues;
     const isMoment = issue?.code === 'invalid_format' && issue.format === 'datetime';
-    throw new BackupRefusal(isMoment ? 'impossibleDate' : 'wrongShape', z.core.toDotPath([...path, ...(issue?.path ?? [])]));
+    throw new BackupRefusal(isMoment ? 'impossibleMoment' : 'wrongShape', z.core.toDotPath([...path, ...(issue?.path ?? [])]));
 }
 
 /** Checks each entry by itself and drops unknown keys. Throws a `BackupRefusal` at the first fault. */

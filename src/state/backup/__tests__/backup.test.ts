@@ -104,6 +104,12 @@ test('a 70 MB file is refused without being read', async () => {
     expect(text).not.toHaveBeenCalled();
 });
 
+test('an export past the limit is handed over, and flagged', async () => {
+    const device = await deviceWith(logOf({ '2027-01-07': { journals: Array(23_000).fill({ noticed: '振'.repeat(1000) }) } }));
+    expect(await device.store.dispatch(exportBackup())).toEqual({ isOversize: true });
+    expect(device.services.files.shareJson.mock.calls.length).toBe(1);
+});
+
 test.each(['page', 'root'])('a restore whose %s write fails leaves the old log, on screen and on disk', async (part) => {
     const log = logOf({ '2027-01-07': { swings: 40 } });
     const device = await deviceWith(log);

@@ -28,7 +28,7 @@ registerRootComponent(
         billing: createBillingStandIn(switches, storage),
         reminders: createRemindersStandIn(switches, console.info),
         telemetry: createTelemetryStandIn(console.info),
-        mail: createMailStandIn(console.info),
+        mail: switches.mail === 'none' ? null : createMailStandIn(console.info),
         AdSlot: createAdStandIn(switches),
     })
 );

@@ -1,5 +1,6 @@
-import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
 
 export const BACKUP_PATH = 'test/fixtures/v1/backup.json';
 export const BACKUP_TEXT = readFileSync(BACKUP_PATH, 'utf8');

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 const IOS_PENDING_LIMIT = 64;
 
-/** A model of the system behind expo-notifications, written from the library's Swift and Kotlin source. */
+/** A model of the system behind expo-notifications. It has not been compared with a phone. */
 export const centre = {
     reset() {
         Object.assign(centre, {
@@ -38,7 +38,9 @@ const firesAt = ({ type, date, year, month, day, hour, minute }) =>
     Number(type === 'date' ? date : new Date(year, month - 1, day, hour, minute));
 
 export const notificationsModule = {
-    ...jest.requireActual('expo-notifications'),
+    AndroidImportance: { NONE: 2, DEFAULT: 5 },
+    IosAuthorizationStatus: { PROVISIONAL: 3 },
+    SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
     setNotificationHandler: (handler) => Object.assign(centre, { handler }),
     getPermissionsAsync: async () => centre.permission,
     async requestPermissionsAsync() {

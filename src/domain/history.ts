@@ -1,23 +1,16 @@
 import { addMonths, isDateKey, monthOf } from './dates';
 import { dayAt, daysNewestFirst, daysOf, findRecord, hasRecord, holdsKind, type RecordList, swingsOn } from './days';
 import type { DayLog, MonthPage, Months } from './document';
+import { type NumberedGame, numberGames } from './gameList';
 import { memoByIdentity } from './memo';
-import {
-    type DateKey,
-    type DrillEntry,
-    type Game,
-    type JournalEntry,
-    type MonthKey,
-    RECORD_KINDS,
-    type RecordKind,
-} from './records';
+import { type DateKey, type DrillEntry, type JournalEntry, type MonthKey, RECORD_KINDS, type RecordKind } from './records';
 
 /** One line of History. A day has at most one of swings and one of rest, so their id is the date. */
 export type HistoryRecord = { id: string; date: DateKey } & (
     | { kind: 'swings'; total: number }
     | { kind: 'drill'; entry: DrillEntry }
     | { kind: 'journal'; entry: JournalEntry }
-    | { kind: 'game'; game: Game }
+    | ({ kind: 'game' } & NumberedGame)
     | { kind: 'rest' }
 );
 
@@ -45,7 +38,7 @@ export const recordsOn = memoByIdentity((day: DayLog): readonly HistoryRecord[] 
     if (holdsKind(day, 'swings')) records.push({ kind: 'swings', id: date, date, total: swingsOn(day) });
     for (const entry of day.drillEntries) records.push({ kind: 'drill', id: entry.id, date, entry });
     for (const entry of day.journalEntries) records.push({ kind: 'journal', id: entry.id, date, entry });
-    for (const game of day.games) records.push({ kind: 'game', id: game.id, date, game });
+    for (const { game, number } of numberGames(day.games)) records.push({ kind: 'game', id: game.id, date, game, number });
     if (holdsKind(day, 'rest')) records.push({ kind: 'rest', id: date, date });
     return records;
 });

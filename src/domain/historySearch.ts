@@ -2,7 +2,7 @@ import { daysOf, pagesOf } from './days';
 import type { LogDocument, MonthPage } from './document';
 import { type HistoryRecord, recordsOn } from './history';
 import { memoByIdentity } from './memo';
-import type { JournalEntry, RecordKind } from './records';
+import { type JournalEntry, type RecordKind, REFLECTIONS } from './records';
 import { foldText } from './typedText';
 
 export interface HistoryFilter {
@@ -12,8 +12,6 @@ export interface HistoryFilter {
 }
 
 export const NO_FILTER: HistoryFilter = { kind: 'all', query: '' };
-
-export const REFLECTIONS = ['wentWell', 'noticed', 'nextFocus'] as const;
 
 const SENTENCE_BREAK = /[.!?]\s+|[。！？\n]/;
 

@@ -8,6 +8,7 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const DRILL_UNITS = ['reps', 'minutes', 'balls'] as const;
 export const GAME_TYPES = ['official', 'practice'] as const;
 export const MOODS = [1, 2, 3, 4, 5] as const;
+export const REFLECTIONS = ['wentWell', 'noticed', 'nextFocus'] as const;
 export const RECORD_KINDS = ['swings', 'drill', 'journal', 'game', 'rest'] as const;
 export const PLATE_RESULTS = [
     'single',

@@ -2,7 +2,7 @@ import { router, useNavigation } from 'expo-router';
 
 import { showNotice } from './notices';
 import { useAppDispatch } from './store';
-import { useAsk } from './useAsk';
+import { useAskToDelete } from './useAskToDelete';
 import { useWording } from './useWording';
 import { type HistoryRecord, isWholeDayKind } from '../domain/history';
 import type { DateKey, RecordKind } from '../domain/records';
@@ -24,7 +24,7 @@ export const openRecord = ({ kind, id }: HistoryRecord): void => router.navigate
 export function useRecordActions(): RecordActions {
     const { t, date: wordDate } = useWording();
     const dispatch = useAppDispatch();
-    const ask = useAsk();
+    const askToDelete = useAskToDelete();
     const navigation = useNavigation();
 
     function openCounter(date: DateKey): void {
@@ -45,13 +45,11 @@ export function useRecordActions(): RecordActions {
             else router.navigate({ pathname: EDITORS[kind], params: { id } });
         },
         async remove(record) {
-            const accepted = await ask({
+            const question = {
                 title: t(`history.delete.${record.kind}.title`),
                 message: t(`history.delete.${record.kind}.message`, { date: wordDate(record.date, 'withYear') }),
-                acceptLabel: t('common.delete'),
-                destructive: true,
-            });
-            if (accepted && (await dispatch(deleteHistoryRecord(record)))) showNotice({ text: t('history.deleted') });
+            };
+            if (await askToDelete(question, deleteHistoryRecord(record))) showNotice({ text: t('history.deleted') });
         },
     };
 }

@@ -3,9 +3,10 @@ import { shallowEqual } from 'react-redux';
 import { useAppSelector } from './store';
 import { useWording } from './useWording';
 import { battingLine, outcomeOf } from '../domain/batting';
+import type { NumberedGame } from '../domain/gameList';
 import type { HistoryRecord } from '../domain/history';
 import { matchingSentence } from '../domain/historySearch';
-import type { Game, JournalEntry } from '../domain/records';
+import type { JournalEntry } from '../domain/records';
 import { meetsGoal } from '../domain/swings';
 import { scoreLine } from '../i18n/gameWording';
 import type { Wording } from '../i18n/wording';
@@ -22,14 +23,18 @@ function journalSummary(entry: JournalEntry, query: string, { t }: Wording): Rec
     return { title: entry.note, subtitle: matchingSentence(entry, query) ?? usual };
 }
 
-function gameSummary(game: Game, { t }: Wording): RecordSummary {
+function gameSummary({ game, number }: NumberedGame, { t }: Wording): RecordSummary {
     const { opponent } = game;
     const { plateAppearances, hits, atBats } = battingLine(game.plateAppearances);
     const score = `${t(`baseball.outcomeShort.${outcomeOf(game)}`)} ${scoreLine(game)}`;
-    const type = t(`baseball.gameType.${game.type}`);
+    const facts = [
+        number && t('games.gameNumber', { number }),
+        t(`baseball.gameType.${game.type}`),
+        plateAppearances > 0 && t('baseball.hitsForAtBats', { hits, atBats }),
+    ];
     return {
         title: opponent ? `${score} ${t('history.versus', { opponent })}` : score,
-        subtitle: plateAppearances > 0 ? `${type} · ${t('baseball.hitsForAtBats', { hits, atBats })}` : type,
+        subtitle: facts.filter(Boolean).join(' · '),
     };
 }
 
@@ -51,7 +56,7 @@ export function useRecordSummary(record: HistoryRecord, query: string): RecordSu
             case 'journal':
                 return journalSummary(record.entry, query, wording);
             case 'game':
-                return gameSummary(record.game, wording);
+                return gameSummary(record, wording);
             case 'rest':
                 return { title: t('history.kind.rest'), subtitle: t('today.resting') };
         }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { REFLECTIONS } from '../../domain/historySearch';
-import type { JournalEntry } from '../../domain/records';
+import { type JournalEntry, REFLECTIONS } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
 import { space, usePalette } from '../../styles';
 import { AppText, Icon, Panel, RowGroup, Tag } from '../common';

@@ -54,6 +54,8 @@ export const RecordRow = memo(function RecordRow({ record, onOpen, query = '', i
     const { title, subtitle } = useRecordSummary(record, query);
     const { ref, isSwiped, onDragStart, onClosed, unlessSwiped, shut } = useRowSwipe();
     const { kind } = record;
+    // The icon alone shows the kind, so it is spoken, once.
+    const spoken = new Set([t(`history.kind.${kind}`), title, subtitle]);
     const actions: RowAction[] = canEdit ? ['edit', 'delete'] : ['delete'];
 
     const act = (name: string): void => {
@@ -83,6 +85,7 @@ export const RecordRow = memo(function RecordRow({ record, onOpen, query = '', i
                 lines={2}
                 leading={<IconTile icon={KIND_ICONS[kind]} tint={kind} />}
                 chevron
+                aria-label={[...spoken].join(', ')}
                 onPress={() => unlessSwiped(() => onOpen(record))}
                 accessibilityActions={actions.map((name) => ({ name, label: t(`common.${name}`) }))}
                 onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}

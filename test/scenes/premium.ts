@@ -19,6 +19,7 @@ export const scenes = {
     'premium-plan-ended': { url: '/settings?premium=lapsed' },
     'premium-privacy-switches': { url: '/settings', taps: ['crash-switch'] },
     'premium-sign-in': { url: '/account' },
+    'premium-sign-in-device': { url: '/account?mail=none' },
     'premium-sign-in-bad-address': { url: '/account', taps: ['send-code'] },
     'premium-sign-in-wrong-code': {
         url: '/account',

@@ -5,14 +5,13 @@ import { MoodScale } from './MoodScale';
 import { RemindSwitch } from './RemindSwitch';
 import { journalDraft, journalSchema } from '../../domain/journalForm';
 import { LIMITS } from '../../domain/limits';
+import { REFLECTIONS } from '../../domain/records';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
 import { saveJournalEntry } from '../../state/journal/thunks';
 import { DateField, MissingRecord, TextField } from '../common';
 import { EditorPage } from '../editor';
-
-const REFLECTIONS = ['wentWell', 'noticed', 'nextFocus'] as const;
 
 function JournalForm({ route }: { route: RecordRoute<'journalEntries'> }): ReactElement {
     const { t } = useWording();

@@ -2,25 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BASE_HITS, battingAverage, type GamesSummary } from '../../domain/batting';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
 import { spokenAverage } from '../../i18n/gameWording';
 import { board } from '../../styles';
 import { FigureStrip, type LabelledFigure, Panel } from '../common';
 
-/** A record of more characters than this is drawn smaller, to keep the four figures on one line. */
+// With a longer record in a narrower window, the four figures are drawn smaller to stay on one line.
 const SHORT_RECORD = 7;
+const ROOMY_WIDTH = 390;
 
 export function SummaryBoard({ summary: { played, outcomes, batting } }: { summary: GamesSummary }): ReactElement {
     const wording = useWording();
     const { t, number } = wording;
+    const { width } = useFormFactor();
     const record = t('baseball.winLossTie', outcomes);
-    const size = record.length > SHORT_RECORD ? 22 : 28;
+    const [averageSize, size] = record.length > SHORT_RECORD && width < ROOMY_WIDTH ? [34, 22] : [48, 28];
     const headline: LabelledFigure[] = [
         {
             label: t('baseball.stat.average'),
             value: battingAverage(batting),
             spoken: spokenAverage(wording, batting),
-            size: 48,
+            size: averageSize,
             tone: 'gold',
             testID: 'games-avg',
         },

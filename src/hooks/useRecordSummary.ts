@@ -2,13 +2,12 @@ import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from './store';
 import { useWording } from './useWording';
-import { battingLine, outcomeOf } from '../domain/batting';
+import { outcomeOf } from '../domain/batting';
 import type { NumberedGame } from '../domain/gameList';
 import type { HistoryRecord } from '../domain/history';
-import { matchingSentence } from '../domain/historySearch';
 import type { JournalEntry } from '../domain/records';
 import { meetsGoal } from '../domain/swings';
-import { scoreLine } from '../i18n/gameWording';
+import { battingInWords, gameLabels, scoreLine } from '../i18n/gameWording';
 import type { Wording } from '../i18n/wording';
 import { selectDrillsById } from '../state/drills/selectors';
 import { selectGoalOn } from '../state/log/selectors';
@@ -18,28 +17,25 @@ export interface RecordSummary {
     subtitle: string;
 }
 
-function journalSummary(entry: JournalEntry, query: string, { t }: Wording): RecordSummary {
-    const usual = entry.mood ? t('history.felt', { mood: t(`baseball.mood.${entry.mood}`) }) : t('history.kind.journal');
-    return { title: entry.note, subtitle: matchingSentence(entry, query) ?? usual };
+function journalSummary(entry: JournalEntry, { t }: Wording): RecordSummary {
+    const subtitle = entry.mood ? t('history.felt', { mood: t(`baseball.mood.${entry.mood}`) }) : t('history.kind.journal');
+    return { title: entry.note, subtitle };
 }
 
-function gameSummary({ game, number }: NumberedGame, { t }: Wording): RecordSummary {
+function gameSummary(numbered: NumberedGame, wording: Wording): RecordSummary {
+    const { t } = wording;
+    const { game } = numbered;
     const { opponent } = game;
-    const { plateAppearances, hits, atBats } = battingLine(game.plateAppearances);
     const score = `${t(`baseball.outcomeShort.${outcomeOf(game)}`)} ${scoreLine(game)}`;
-    const facts = [
-        number && t('games.gameNumber', { number }),
-        t(`baseball.gameType.${game.type}`),
-        plateAppearances > 0 && t('baseball.hitsForAtBats', { hits, atBats }),
-    ];
+    const facts = [...gameLabels(wording, numbered), battingInWords(wording, game)];
     return {
         title: opponent ? `${score} ${t('history.versus', { opponent })}` : score,
         subtitle: facts.filter(Boolean).join(' · '),
     };
 }
 
-/** A record in two lines. During a search, a journal entry's second line shows what was found. */
-export function useRecordSummary(record: HistoryRecord, query: string): RecordSummary {
+/** A record in two lines. */
+export function useRecordSummary(record: HistoryRecord): RecordSummary {
     const wording = useWording();
     const { t, amount } = wording;
     return useAppSelector((state): RecordSummary => {
@@ -54,7 +50,7 @@ export function useRecordSummary(record: HistoryRecord, query: string): RecordSu
                 return { title: drill?.name ?? '', subtitle: drill ? amount(record.entry.amount, drill.unit) : '' };
             }
             case 'journal':
-                return journalSummary(record.entry, query, wording);
+                return journalSummary(record.entry, wording);
             case 'game':
                 return gameSummary(record, wording);
             case 'rest':

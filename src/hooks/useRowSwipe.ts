@@ -1,4 +1,4 @@
-import { type RefObject, useMemo, useRef, useState } from 'react';
+import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 type RowRef = RefObject<SwipeableMethods | null>;
@@ -17,7 +17,7 @@ export interface RowSwipe {
 // Shared by every row, because only one is open at a time.
 let swipedRow: RowRef | null = null;
 
-export function useRowSwipe(): RowSwipe {
+export function useRowSwipe(recordKey: string): RowSwipe {
     const ref = useRef<SwipeableMethods>(null);
     const [isSwiped, setSwiped] = useState(false);
 
@@ -47,6 +47,14 @@ export function useRowSwipe(): RowSwipe {
             },
         };
     }, []);
+
+    // A list hands its rows on to other records, and an open swipe must not go with them.
+    useEffect(
+        () => () => {
+            if (swipedRow === ref) handlers.shut();
+        },
+        [handlers, recordKey]
+    );
 
     return { ref, isSwiped, ...handlers };
 }

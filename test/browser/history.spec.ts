@@ -58,6 +58,19 @@ test('a swipe offers edit and delete on one row at a time, without opening the r
     await expect(byId(page, 'opened-record')).toContainText('What I noticed');
 });
 
+test('an open swipe does not pass to the record that takes its row', async ({ page }) => {
+    await page.goto('/history?sample=season');
+    await byId(page, 'history-list').click();
+    const topRow = rows(page).first();
+    const closedEdge = await leftEdge(topRow);
+    await swipeOpen(page, topRow);
+    await expect(byId(page, 'swipe-delete')).toBeVisible();
+    await byId(page, 'history-search').fill('ＣＵＲＶＥ');
+    await expect(topRow).toContainText('Stayed back on the curve');
+    await expect(byId(page, 'swipe-delete')).toHaveCount(0);
+    await expect.poll(() => leftEdge(topRow)).toBe(closedEdge);
+});
+
 test('a record survives a reload, and editing its swings returns to the one set of tabs', async ({ page }) => {
     await page.goto('/history?sample=season');
     await byId(page, 'day-2027-01-06').click();

@@ -1,6 +1,6 @@
 /** Drags a row to the left with the mouse, to show its actions. */
 export async function swipeOpen(page, row) {
-    await row.scrollIntoViewIfNeeded();
+    await row.hover();
     const { x, y, width, height } = await row.boundingBox();
     await page.mouse.move(x + width - 30, y + height / 2);
     await page.mouse.down();

@@ -50,7 +50,7 @@ export function Segments<Value extends string>({ options, value: current, onChan
 const useStyles = themedStyles((palette) => ({
     track: { flexDirection: 'row', padding: 2, borderRadius: radius.md, backgroundColor: palette.tint.neutral.fill },
     segment: { flex: 1, justifyContent: 'center', minHeight: size.touch, borderRadius: radius.md - 2 },
-    selected: { backgroundColor: palette.card },
+    selected: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.tint.neutral.border },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, paddingHorizontal: 2 },
     label: { flexShrink: 1 },
 }));

@@ -3,6 +3,7 @@ import { Platform, Pressable, View } from 'react-native';
 
 import { KindDot } from './KindDots';
 import type { RecordKind } from '../../domain/records';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
 import { CONTROL_TEXT_SCALE, radius, size, themedStyles } from '../../styles';
 import { AppText, type Tone } from '../common';
@@ -34,6 +35,7 @@ export function DottedCell({
 }: DottedCellProps): ReactElement {
     const { t } = useWording();
     const styles = useStyles();
+    const { isTablet } = useFormFactor();
     const contents = kinds.length > 0 ? kinds.map((kind) => t(`common.kind.${kind}`)) : [t('history.day.noRecords')];
     const plainTone: Tone = disabled ? 'disabled' : 'text';
     return (
@@ -44,7 +46,12 @@ export function DottedCell({
             disabled={disabled}
             onPress={onPress}
             testID={testID}
-            style={({ pressed }) => [styles.cell, (pressed || selected) && styles.tinted, selected && styles.outlined]}
+            style={({ pressed }) => [
+                styles.cell,
+                isTablet && styles.roomy,
+                (pressed || selected) && styles.tinted,
+                selected && styles.outlined,
+            ]}
         >
             <AppText
                 variant={selected || isToday ? 'titleSmall' : 'bodyMedium'}
@@ -75,6 +82,7 @@ const useStyles = themedStyles((palette) => ({
         borderWidth: 2,
         borderColor: 'transparent',
     },
+    roomy: { minHeight: 68, gap: 6 },
     tinted: { backgroundColor: palette.tint.neutral.fill },
     outlined: { borderColor: palette.primary },
     text: { lineHeight: 22 },

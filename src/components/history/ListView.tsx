@@ -8,7 +8,7 @@ import { NothingListed } from './NothingListed';
 import { RecordPane } from './RecordPane';
 import { RecordRow } from './RecordRow';
 import { type HistoryRecord, keyOfRecord } from '../../domain/history';
-import { NO_FILTER } from '../../domain/historySearch';
+import { matchingSentence, NO_FILTER } from '../../domain/historySearch';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useHistorySearch } from '../../hooks/useHistorySearch';
 import { openRecord } from '../../hooks/useRecordActions';
@@ -36,11 +36,9 @@ export function ListView(filters: ListFiltersProps): ReactElement {
                         </View>
                     )}
                     <GroupedRow isFirst={startsDay} isLast={records[index + 1]?.date !== item.date}>
-                        {/* Keyed, or a recycled cell would hand its open swipe to another record. */}
                         <RecordRow
-                            key={keyOfRecord(item)}
                             record={item}
-                            query={item.kind === 'journal' ? applied.query : undefined}
+                            found={item.kind === 'journal' ? matchingSentence(item.entry, applied.query) : undefined}
                             isCurrent={item === beside}
                             onOpen={isTablet ? pick : openRecord}
                         />

@@ -13,16 +13,18 @@ export function RecordPane({ record }: { record: HistoryRecord | undefined }): R
     return (
         <View style={styles.pane}>
             {record && (
-                <ScrollView key={keyOfRecord(record)} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                    <RecordDetail record={record} />
+                <>
+                    <ScrollView key={keyOfRecord(record)} tabIndex={0} style={styles.reader}>
+                        <RecordDetail record={record} />
+                    </ScrollView>
                     <RecordButtons record={record} onDelete={remove} />
-                </ScrollView>
+                </>
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    pane: { flex: 1 },
-    content: { gap: space.lg, paddingTop: space.xs, paddingRight: space.lg, paddingBottom: space.lg },
+    pane: { flex: 1, gap: space.md, paddingTop: space.xs, paddingRight: space.lg, paddingBottom: space.md },
+    reader: { flexGrow: 0 },
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { HistoryRecord } from '../../domain/history';
+import { type HistoryRecord, keyOfRecord } from '../../domain/history';
 import { useAppSelector } from '../../hooks/store';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useRecordSummary } from '../../hooks/useRecordSummary';
@@ -15,8 +15,8 @@ import { AppText, Icon, type IconName, IconTile, KIND_ICONS, ListRow } from '../
 interface RecordRowProps {
     record: HistoryRecord;
     onOpen(record: HistoryRecord): void;
-    /** The search that found it. */
-    query?: string;
+    /** What a search found in it, shown as its second line. */
+    found?: string;
     /** It is the one shown in a tablet's second pane. */
     isCurrent?: boolean;
 }
@@ -46,13 +46,14 @@ function SwipeButtons({ actions, onAction }: { actions: RowAction[]; onAction(na
     ));
 }
 
-export const RecordRow = memo(function RecordRow({ record, onOpen, query = '', isCurrent }: RecordRowProps): ReactElement {
+export const RecordRow = memo(function RecordRow({ record, onOpen, found, isCurrent }: RecordRowProps): ReactElement {
     const { t } = useWording();
     const styles = useStyles();
     const { edit, remove } = useRecordActions();
     const canEdit = useAppSelector((state) => selectIsEditable(state, record));
-    const { title, subtitle } = useRecordSummary(record, query);
-    const { ref, isSwiped, onDragStart, onClosed, unlessSwiped, shut } = useRowSwipe();
+    const { title, subtitle: usual } = useRecordSummary(record);
+    const subtitle = found ?? usual;
+    const { ref, isSwiped, onDragStart, onClosed, unlessSwiped, shut } = useRowSwipe(keyOfRecord(record));
     const { kind } = record;
     // The icon alone shows the kind, so it is spoken, once.
     const spoken = new Set([t(`history.kind.${kind}`), title, subtitle]);

@@ -5,7 +5,12 @@ export interface Notice {
     text: string;
     detail?: string;
     kind?: 'success' | 'info' | 'error' | 'milestone';
-    action?: { label: string; onPress(): void };
+    action?: {
+        label: string;
+        onPress(): void;
+        /** For a toast that can land on the button that raised it, under the second half of a double tap. */
+        ignoresDoubleTap?: boolean;
+    };
 }
 
 const BRIEF_MS = 3000;

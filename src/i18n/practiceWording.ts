@@ -1,10 +1,17 @@
 import type { Wording } from './wording';
-import type { DrillEntry, DrillUnit } from '../domain/records';
+import { januaryOf } from '../domain/history';
+import type { DateKey, DrillEntry, DrillUnit } from '../domain/records';
 
-/** Last time 50 balls · Jan 6, 2027 */
-export function describeUse({ t, amount, date }: Wording, unit: DrillUnit, lastEntry: DrillEntry | undefined): string {
+/** Last time 50 balls · Jan 6 */
+export function describeUse(
+    { t, amount, date }: Wording,
+    unit: DrillUnit,
+    lastEntry: DrillEntry | undefined,
+    today: DateKey
+): string {
     if (!lastEntry) return t('drills.neverLogged', { unit: t(`drills.units.${unit}`) });
-    return t('drills.lastTime', { amount: amount(lastEntry.amount, unit), date: date(lastEntry.date, 'withYear') });
+    const style = januaryOf(lastEntry.date) === januaryOf(today) ? 'short' : 'withYear';
+    return t('drills.lastTime', { amount: amount(lastEntry.amount, unit), date: date(lastEntry.date, style) });
 }
 
 export function practiceParts({ t }: Wording, swings: number, drillCount: number): string[] {

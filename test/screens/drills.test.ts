@@ -37,6 +37,20 @@ describe('Drill Entry', () => {
         expect(entriesIn(await stored(app)).at(-1)).toEqual(['2027-01-05', 'Sprints', 7]);
     });
 
+    test('a round amount is one tap, and leaving asks only once something was entered', async () => {
+        const app = await launch({ log: practiceLog() });
+        await press('add-drill');
+        await pressText('Tee work');
+        await press('back');
+        expect(app.pathname()).toBe('/');
+
+        await press('add-drill');
+        await pressText('Tee work');
+        await press(screen.getByLabelText('100 balls'));
+        for (const button of ['back', 'confirm-decline', 'drill-entry-save']) await press(button);
+        expect(entriesIn(await stored(app))).toEqual([[TODAY, 'Tee work', 100]]);
+    });
+
     test('a decimal comma typed key by key gives 7.5 minutes', async () => {
         const app = await launch({ url: '/drill-entry' });
         await press('new-drill');

@@ -74,6 +74,7 @@ describe('one tap on Today', () => {
     test('Undo removes what the tap added and nothing logged before or since', async () => {
         const app = await launch({ log: withSwings({ [TODAY]: { swings: 20, drills: [{ drillId: 'tee', amount: 50 }] } }) });
         await press('quick-log-set');
+        await settle(1000);
         await press('add-10');
         expect(count()).toHaveTextContent('130');
         await press('notice-action');
@@ -91,6 +92,13 @@ describe('one tap on Today', () => {
         await settle(1000);
         await press('quick-log-set');
         expect(await storedEntries(app)).toHaveLength(4);
+    });
+
+    test('a second tap that lands on the toast as it appears does not undo', async () => {
+        const app = await launch({ log: practiceLog() });
+        await press('quick-log-set');
+        await press('notice-action');
+        expect(await storedEntries(app)).toEqual(usualOn(TODAY));
     });
 
     test('it logs to the selected day, and to the new day after midnight', async () => {

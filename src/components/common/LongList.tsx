@@ -1,9 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
-type LongListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'onScroll' | 'initialScrollIndex'> & { data: readonly Item[] };
+type LongListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'onScroll' | 'initialScrollIndex'> & {
+    data: readonly Item[];
+    ref?: Ref<{ scrollToRow(index: number): void }>;
+};
 
 // Otherwise the list follows a row that survives a new filter, and scrolls the filter away.
 const STAY_PUT = { disabled: true };
@@ -13,11 +16,19 @@ const STAY_PUT = { disabled: true };
  * Under another screen in a browser it measures every row as zero and mounts them all.
  * So each time it is shown it starts afresh, from the row that was at the top.
  */
-export function LongList<Item>(props: LongListProps<Item>): ReactElement | null {
+export function LongList<Item>({ ref, ...props }: LongListProps<Item>): ReactElement | null {
     const hasSize = useIsFocused() || Platform.OS !== 'web';
     const list = useRef<FlashListRef<Item>>(null);
     const topRow = useRef(0);
     const [start, setStart] = useState({ showing: 0, row: 0 });
+
+    useImperativeHandle(ref, () => ({
+        scrollToRow(index) {
+            // Going by index passes through the rows between, and ends below the list's padding.
+            if (index === 0) list.current?.scrollToTop();
+            else void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+        },
+    }));
 
     useEffect(() => {
         const startAfresh = (): void => setStart(({ showing }) => ({ showing: showing + 1, row: topRow.current }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -16,10 +16,17 @@ const KINDS: Record<NonNullable<Notice['kind']>, { icon: IconName; tint: TintNam
     milestone: { icon: 'trophy', tint: 'amber' },
 };
 
+const SECOND_TAP_MS = 300;
+
 function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactElement {
     const styles = useStyles();
     const { icon, tint } = KINDS[kind];
     const colors = usePalette().tint[tint];
+    const [isTouchable, setTouchable] = useState(!action?.ignoresDoubleTap);
+    useEffect(() => {
+        const timer = setTimeout(() => setTouchable(true), SECOND_TAP_MS);
+        return () => clearTimeout(timer);
+    }, []);
     const act = (): void => {
         Toast.hide();
         action?.onPress();
@@ -28,7 +35,11 @@ function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactEl
         <View
             role="alert"
             testID="notice"
-            style={[styles.card, { backgroundColor: colors.fill, borderColor: colors.border }, !action && styles.untouchable]}
+            style={[
+                styles.card,
+                { backgroundColor: colors.fill, borderColor: colors.border },
+                !(action && isTouchable) && styles.untouchable,
+            ]}
         >
             <Icon name={icon} color={colors.text} />
             <View style={styles.words}>

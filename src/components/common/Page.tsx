@@ -58,7 +58,7 @@ export function Page({
                         role="heading"
                         numberOfLines={2}
                         maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
-                        style={styles.fill}
+                        style={styles.title}
                     >
                         {title}
                     </AppText>
@@ -94,6 +94,7 @@ const useStyles = themedStyles((palette) => ({
     column: { width: '100%', maxWidth: size.formWidth, alignSelf: 'center' },
     headerGround: { backgroundColor: board.navy },
     header: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingHorizontal: space.xs },
+    title: { flex: 1, minWidth: 0, marginRight: space.sm },
     tabHeader: { paddingLeft: space.lg },
     content: { padding: space.lg, gap: space.md },
     footerGround: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.line },

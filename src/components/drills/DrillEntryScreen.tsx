@@ -1,32 +1,30 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { AmountField } from './AmountField';
+import { AmountPresets } from './AmountPresets';
 import { DrillPicker, DrillPickerSheet } from './DrillPicker';
 import { NewDrillFields } from './NewDrillFields';
 import { UnitTile } from './UnitTile';
 import type { LineDraft } from '../../domain/drillForms';
+import { useAppSelector } from '../../hooks/store';
 import { useDrillEntryForm } from '../../hooks/useDrillEntryForm';
-import { useLastEntry } from '../../hooks/useLastEntry';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
 import { describeUse } from '../../i18n/practiceWording';
+import { selectToday } from '../../state/runtime/selectors';
 import { AppButton, AppText, DateField, Heading, ListRow, MissingRecord, Panel, RowGroup } from '../common';
 import { EditorPage } from '../editor';
 
 function DrillEntryForm({ route }: { route: RecordRoute<'drillEntries'> }): ReactElement {
     const wording = useWording();
     const { t } = wording;
-    const { control, formState, setValue, submit, remove } = useDrillEntryForm(route);
-    const line = useWatch({ control, name: 'line' });
-    const lastEntry = useLastEntry(line.drillId);
+    const today = useAppSelector(selectToday);
+    const { control, line, lastEntry, chooseDrill, chooseAmount, submit, remove } = useDrillEntryForm(route);
     const [step, setStep] = useState<'choose' | 'fill' | 'change'>(route.record ? 'fill' : 'choose');
 
     function pick(picked: LineDraft): void {
-        // Correcting the drill of a logged entry leaves its amount alone.
-        const amount = route.record ? line.amount : picked.amount;
-        setValue('line', { ...picked, amount }, { shouldDirty: route.record !== undefined, shouldValidate: formState.isSubmitted });
+        chooseDrill(picked);
         setStep('fill');
     }
 
@@ -59,7 +57,7 @@ function DrillEntryForm({ route }: { route: RecordRoute<'drillEntries'> }): Reac
                 <RowGroup>
                     <ListRow
                         title={line.name}
-                        subtitle={route.record ? t(`drills.units.${line.unit}`) : describeUse(wording, line.unit, lastEntry)}
+                        subtitle={route.record ? t(`drills.units.${line.unit}`) : describeUse(wording, line.unit, lastEntry, today)}
                         leading={<UnitTile unit={line.unit} />}
                         aside={change}
                     />
@@ -79,6 +77,7 @@ function DrillEntryForm({ route }: { route: RecordRoute<'drillEntries'> }): Reac
                         {t(`drills.units.${line.unit}`)}
                     </AppText>
                 </AmountField>
+                <AmountPresets unit={line.unit} onChoose={chooseAmount} />
             </Panel>
             <DateField control={control} name="date" label={t('common.date')} />
             {step === 'change' && <DrillPickerSheet onPick={pick} onBack={() => setStep('fill')} />}

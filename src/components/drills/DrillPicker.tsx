@@ -6,7 +6,7 @@ import { draftOfLine, draftOfNewDrill, type LineDraft } from '../../domain/drill
 import { type DrillChoice, findNamesake } from '../../domain/drills';
 import { useDrillOptions } from '../../hooks/useDrillOptions';
 import { useWording } from '../../hooks/useWording';
-import { AppButton, ListRow, Page, Tag } from '../common';
+import { AppButton, Icon, ListRow, Page } from '../common';
 import { UnitTile } from './UnitTile';
 
 interface DrillPickerProps {
@@ -38,13 +38,12 @@ export function DrillPicker({ onPick, onBack, inSet = [], actions }: DrillPicker
                     { title: t('drills.yours'), items: own },
                     { title: t('drills.picker.starters'), items: starters },
                 ]}
-                keyOf={({ key }) => key}
                 renderRow={({ line, detail }) => (
                     <ListRow
                         title={line.name}
-                        subtitle={detail}
+                        subtitle={findNamesake(inSet, line) ? t('drills.picker.inSet') : detail}
                         leading={<UnitTile unit={line.unit} muted={line.drillId === null} />}
-                        trailing={findNamesake(inSet, line) && <Tag label={t('drills.picker.inSet')} />}
+                        trailing={findNamesake(inSet, line) && <Icon name="check" />}
                         onPress={() => onPick(draftOfLine(line))}
                         testID={line.drillId === null ? 'starter-drill' : 'drill-option'}
                     />

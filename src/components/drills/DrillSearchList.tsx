@@ -1,40 +1,43 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../styles';
-import { BlankSlate, GroupedRow, Heading, TextBox } from '../common';
+import { BlankSlate, GroupedRow, Heading, LongList, TextBox } from '../common';
 
 interface DrillSearchListProps<Item> {
     query: string;
     onSearch(query: string): void;
     /** Already narrowed by the query. One with no items is not shown. */
     sections: { title: string; items: Item[] }[];
-    keyOf(item: Item): string;
     renderRow(item: Item): ReactElement;
 }
 
-export function DrillSearchList<Item>({ query, onSearch, sections, keyOf, renderRow }: DrillSearchListProps<Item>): ReactElement {
+export function DrillSearchList<Item>({ query, onSearch, sections, renderRow }: DrillSearchListProps<Item>): ReactElement {
     const { t } = useWording();
     const rows = sections.flatMap(({ title, items }) =>
         items.map((item, index) => ({ item, title, isFirst: index === 0, isLast: index === items.length - 1 }))
     );
+    const list = useRef<ComponentRef<typeof LongList>>(null);
+    const search = (text: string): void => {
+        list.current?.scrollToRow(0);
+        onSearch(text);
+    };
     return (
         <>
             <View style={styles.search}>
                 <TextBox
                     label={t('drills.search')}
                     value={query}
-                    onChangeText={onSearch}
+                    onChangeText={search}
+                    placeholder={t('drills.name')}
                     enterKeyHint="search"
                     testID="drill-search"
                 />
             </View>
-            <FlashList
+            <LongList
+                ref={list}
                 data={rows}
-                keyExtractor={({ item }) => keyOf(item)}
-                getItemType={({ isFirst }) => String(isFirst)}
                 renderItem={({ item: { item, title, isFirst, isLast } }) => (
                     <View style={isFirst && styles.section}>
                         {isFirst && <Heading title={title} />}
@@ -48,7 +51,6 @@ export function DrillSearchList<Item>({ query, onSearch, sections, keyOf, render
                         <BlankSlate icon="magnify" title={t('drills.noMatch.title')} message={t('drills.noMatch.message')} />
                     </View>
                 }
-                maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.list}
             />

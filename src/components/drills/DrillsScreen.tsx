@@ -9,11 +9,13 @@ import { useWording } from '../../hooks/useWording';
 import { describeUse } from '../../i18n/practiceWording';
 import { selectDrillUses } from '../../state/drills/selectors';
 import { saveDrill } from '../../state/drills/thunks';
+import { selectToday } from '../../state/runtime/selectors';
 import { AppButton, BlankSlate, KIND_ICONS, ListRow, Page } from '../common';
 
 function DrillRow({ drill, lastEntry }: DrillUse): ReactElement {
     const wording = useWording();
     const dispatch = useAppDispatch();
+    const today = useAppSelector(selectToday);
     const { id, name, unit, archived } = drill;
     const bringBack = (
         <AppButton
@@ -27,7 +29,7 @@ function DrillRow({ drill, lastEntry }: DrillUse): ReactElement {
     return (
         <ListRow
             title={name}
-            subtitle={describeUse(wording, unit, lastEntry)}
+            subtitle={describeUse(wording, unit, lastEntry, today)}
             leading={<UnitTile unit={unit} muted={archived} />}
             chevron={!archived}
             aside={archived && bringBack}
@@ -60,7 +62,6 @@ export function DrillsScreen(): ReactElement {
                         { title: t('drills.yours'), items: found.filter(({ drill }) => !drill.archived) },
                         { title: t('drills.archived'), items: found.filter(({ drill }) => drill.archived) },
                     ]}
-                    keyOf={({ drill }) => drill.id}
                     renderRow={(use) => <DrillRow {...use} />}
                 />
             )}

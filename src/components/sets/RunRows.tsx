@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { dayAt, swingsOn } from '../../domain/days';
 import { isBatch } from '../../domain/fields';
 import { readSetSwings, type RunDraft, type RunValues } from '../../domain/setForms';
 import { useAppSelector } from '../../hooks/store';
@@ -9,7 +10,7 @@ import { useLastEntry } from '../../hooks/useLastEntry';
 import { useOpeningValue } from '../../hooks/useOpeningValue';
 import { useWording } from '../../hooks/useWording';
 import { selectDrillsById } from '../../state/drills/selectors';
-import { selectSwingsOn } from '../../state/log/selectors';
+import { selectMonths } from '../../state/log/selectors';
 import { space } from '../../styles';
 import { CheckRow } from '../common';
 import { AmountField } from '../drills';
@@ -27,7 +28,7 @@ interface PartRowProps extends RunFieldProps {
 }
 
 const ROW_INSET = 14;
-const NARROWEST_NAME = 150;
+const NARROWEST_NAME = 130;
 
 function PartRow({ control, path, name, detail, isArchived }: PartRowProps): ReactElement {
     const { t } = useWording();
@@ -61,10 +62,8 @@ function PartRow({ control, path, name, detail, isArchived }: PartRowProps): Rea
 export function SwingsRow({ control }: RunFieldProps): ReactElement {
     const { t } = useWording();
     const [date, typed] = useWatch({ control, name: ['date', 'swings.amount'] });
-    const before = selectSwingsOn(
-        useOpeningValue((state) => state),
-        date
-    );
+    const day = dayAt(useOpeningValue(selectMonths), date);
+    const before = day ? swingsOn(day) : 0;
     const swings = readSetSwings(typed);
     const detail = t('sets.run.ring', { before, after: before + (isBatch(swings) ? swings : 0) });
     return <PartRow control={control} path="swings" name={t('common.kind.swings')} detail={detail} />;

@@ -53,7 +53,9 @@ export function SetCard({ set, onToggleTools, children: tools }: SetCardProps): 
                 ))}
             </View>
             <ButtonRow>
-                <AppButton grow look="outline" label={t('common.edit')} onPress={() => openSetEditor(set)} testID="edit-set" />
+                <View style={styles.edit}>
+                    <AppButton look="outline" label={t('common.edit')} onPress={() => openSetEditor(set)} testID="edit-set" />
+                </View>
                 <AppButton grow label={t('sets.logFrom')} onPress={() => openSetLog(set)} testID="choose-set" />
             </ButtonRow>
         </Panel>
@@ -63,5 +65,6 @@ export function SetCard({ set, onToggleTools, children: tools }: SetCardProps): 
 const styles = StyleSheet.create({
     head: { flexDirection: 'row', marginTop: -space.xs, marginRight: -space.sm, marginBottom: -2 },
     title: { flex: 1 },
+    edit: { flexGrow: 1, minWidth: '34%' },
     tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -93,7 +93,7 @@ function SetForm({ draft, edited }: SetEditRoute): ReactElement {
             {isPicking && (
                 <DrillPickerSheet
                     inSet={lines}
-                    onPick={(line) => append(line, { shouldFocus: false })}
+                    onPick={(line) => append(line, { shouldFocus: line.name === '', focusName: `lines.${lines.length}.name` })}
                     onBack={() => setPicking(false)}
                 />
             )}

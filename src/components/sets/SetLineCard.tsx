@@ -52,5 +52,5 @@ export function SetLineCard({ control, onRemove, ...place }: SetLineCardProps): 
 const styles = StyleSheet.create({
     card: { gap: space.sm, paddingVertical: 10 },
     head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
-    name: { flex: 1, marginLeft: 10 },
+    name: { flex: 1, minWidth: 0, marginLeft: 10 },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,7 @@ import { useWording } from '../../hooks/useWording';
 import { selectIsPremium } from '../../state/premium/selectors';
 import { selectHasRoomForSet, selectSets } from '../../state/sets/selectors';
 import { CONTROL_TEXT_SCALE, space } from '../../styles';
-import { AppButton, AppText, BlankSlate, Page } from '../common';
+import { AppButton, AppText, BlankSlate, LongList, Page } from '../common';
 
 function SetCount({ total }: { total: number }): ReactElement {
     const { t } = useWording();
@@ -42,10 +41,9 @@ export function SetsScreen(): ReactElement {
             footer={<AppButton icon="plus" label={t('sets.new')} onPress={startSet} testID="new-set" />}
             testID="sets"
         >
-            <FlashList
+            <LongList
                 ref={listRef}
                 data={sets}
-                keyExtractor={({ id }) => id}
                 renderItem={({ item: set, index }) => (
                     <View style={styles.item}>
                         <SetCard set={set} onToggleTools={() => setOpenId(openId === set.id ? null : set.id)}>
@@ -77,7 +75,6 @@ export function SetsScreen(): ReactElement {
                         />
                     </View>
                 }
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.list}
             />
         </Page>

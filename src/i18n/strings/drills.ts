@@ -14,7 +14,7 @@ export const drills = defineStrings(
         lastTime: 'Last time {{amount}} · {{date}}',
         neverLogged: '{{unit}} · not logged yet',
         search: 'Search drills',
-        noMatch: { title: 'No drill by that name', message: 'Check the spelling, or tap New drill to create it.' },
+        noMatch: { title: 'No drill by that name', message: 'Tap New drill to create it.' },
         picker: { title: 'Choose a drill', starters: 'Suggestions', inSet: 'In this set' },
         starters: {
             teeWork: 'Tee work',
@@ -29,11 +29,8 @@ export const drills = defineStrings(
         entry: {
             editTitle: 'Edit drill entry',
             change: 'Change',
-            saved: 'Drill saved',
             amount: 'Amount',
             namesake: 'You already have “{{name}}”, so that drill is used.',
-            deleteTitle: 'Delete this drill entry?',
-            deleteMessage: 'The drill itself stays in your list. This cannot be undone.',
         },
         editor: {
             title: 'Edit drill',
@@ -71,7 +68,7 @@ export const drills = defineStrings(
         lastTime: '前回 {{amount}}・{{date}}',
         neverLogged: '{{unit}}・記録なし',
         search: '種目を検索',
-        noMatch: { title: '該当する種目がありません', message: '名前を確かめるか、「新しい種目」から作成してください。' },
+        noMatch: { title: '該当する種目がありません', message: '「新しい種目」から作成できます。' },
         picker: { title: '種目を選ぶ', starters: '定番の種目', inSet: '追加済み' },
         starters: {
             teeWork: '置きティー',
@@ -86,11 +83,8 @@ export const drills = defineStrings(
         entry: {
             editTitle: '種目の記録を編集',
             change: '変更',
-            saved: '種目を記録しました',
             amount: '練習量',
             namesake: '「{{name}}」は登録済みのため、その種目を使います。',
-            deleteTitle: 'この記録を削除しますか？',
-            deleteMessage: '種目そのものは残ります。この操作は元に戻せません。',
         },
         editor: {
             title: '種目を編集',

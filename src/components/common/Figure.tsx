@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 
 import { AppText, type AppTextProps } from './AppText';
 import { CONTROL_TEXT_SCALE, font } from '../../styles';
@@ -11,7 +11,7 @@ const KANA_AND_KANJI = /([\u3040-\u30ff\u4e00-\u9fff]+)/;
 /** The scoreboard face has no Japanese, so the words in 5勝3敗 take the text face, a size smaller. */
 function withJapaneseFace(text: string, size: number): ReactNode {
     if (!KANA_AND_KANJI.test(text)) return text;
-    const face = { fontFamily: font.bold, fontSize: Math.max(12, Math.round(size * 0.6)) };
+    const face = [styles.japanese, { fontSize: Math.max(12, Math.round(size * 0.6)) }];
     return text.split(KANA_AND_KANJI).map((run, index) => (
         <Text key={index} style={KANA_AND_KANJI.test(run) && face}>
             {run}
@@ -32,4 +32,6 @@ export function Figure({ size = 24, style, children, ...rest }: FigureProps): Re
 const styles = StyleSheet.create({
     // A ligature would join the hyphens of "---" into a dash.
     face: { fontFamily: font.figure, fontVariant: ['no-common-ligatures'] },
+    // In a browser, smaller text that inherits the line's height makes the line taller.
+    japanese: { fontFamily: font.bold, lineHeight: Platform.select({ web: 0 }) },
 });

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
 
 type LongListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'onScroll' | 'initialScrollIndex'> & {
     data: readonly Item[];
@@ -10,6 +10,18 @@ type LongListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'onScroll' | 'ini
 
 // Otherwise the list follows a row that survives a new filter, and scrolls the filter away.
 const STAY_PUT = { disabled: true };
+
+/** A browser reports a row's size late, and FlashList throws if a search has removed that row meanwhile. */
+function RowFrame({ onLayout, ...frame }: ViewProps): ReactElement {
+    const report = useRef(onLayout);
+    useLayoutEffect(() => {
+        report.current = onLayout;
+        return () => {
+            report.current = undefined;
+        };
+    }, [onLayout]);
+    return <View {...frame} onLayout={(event) => report.current?.(event)} />;
+}
 
 /**
  * A FlashList that can be hidden. In a hidden tab FlashList stops following its data, and throws if the data then shrinks.
@@ -25,7 +37,7 @@ export function LongList<Item>({ ref, ...props }: LongListProps<Item>): ReactEle
     useImperativeHandle(ref, () => ({
         scrollToRow(index) {
             // Going by index passes through the rows between, and ends below the list's padding.
-            if (index === 0) list.current?.scrollToTop();
+            if (index === 0) list.current?.scrollToTop({ animated: false });
             else void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
         },
     }));
@@ -44,6 +56,7 @@ export function LongList<Item>({ ref, ...props }: LongListProps<Item>): ReactEle
             initialScrollIndex={start.row > 0 ? Math.min(start.row, lastRow) : undefined}
             onScroll={() => (topRow.current = list.current?.getFirstVisibleIndex() ?? topRow.current)}
             maintainVisibleContentPosition={STAY_PUT}
+            CellRendererComponent={RowFrame}
             {...props}
         />
     );

@@ -1,9 +1,10 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+import { configureFonts, type MD3Theme, useTheme } from 'react-native-paper';
 
 import { board, dayPalette, nightPalette, type Palette } from './palette';
 import { font } from './tokens';
 
-export type AppTheme = MD3Theme & { palette: Palette };
+/** Paper fills in the rest of its theme. */
+export type AppTheme = Pick<MD3Theme, 'dark' | 'colors' | 'fonts'> & { palette: Palette };
 
 type Typescale = MD3Theme['fonts'];
 
@@ -23,7 +24,7 @@ const TYPE_SIZES: Partial<Record<keyof Typescale, { fontSize: number; lineHeight
 const BOLD_VARIANT = /^(headline|title|labelLarge|labelMedium)/;
 
 const fonts = Object.fromEntries(
-    Object.entries(MD3LightTheme.fonts).map(([variant, type]) => [
+    Object.entries(configureFonts()).map(([variant, type]) => [
         variant,
         {
             ...type,
@@ -36,7 +37,7 @@ const fonts = Object.fromEntries(
 ) as Typescale;
 
 // Every MD3 role is set: one left out shows as lavender in the date and time pickers.
-function buildTheme(base: MD3Theme, palette: Palette): AppTheme {
+function buildTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
     const { card, tint } = palette;
     const colors: MD3Theme['colors'] = {
         primary: palette.primary,
@@ -73,10 +74,10 @@ function buildTheme(base: MD3Theme, palette: Palette): AppTheme {
         backdrop: `${palette.backdrop}99`,
         elevation: { level0: 'transparent', level1: card, level2: card, level3: card, level4: card, level5: card },
     };
-    return { ...base, colors, fonts, palette };
+    return { dark, colors, fonts, palette };
 }
 
-export const dayTheme = buildTheme(MD3LightTheme, dayPalette);
-export const nightTheme = buildTheme(MD3DarkTheme, nightPalette);
+export const dayTheme = buildTheme(dayPalette, { dark: false });
+export const nightTheme = buildTheme(nightPalette, { dark: true });
 
 export const usePalette = (): Palette => useTheme<AppTheme>().palette;

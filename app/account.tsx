@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '../src/components/account';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.AccountScreen);

@@ -1,1 +1,3 @@
-export { DrillsScreen as default } from '../src/components/drills';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.DrillsScreen);

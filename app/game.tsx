@@ -1,1 +1,3 @@
-export { GameEditScreen as default } from '../src/components/games';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.GameEditScreen);

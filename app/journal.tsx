@@ -1,1 +1,3 @@
-export { JournalEditScreen as default } from '../src/components/journal';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.JournalEditScreen);

@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '../src/components/premium';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.PaywallScreen);

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '../src/components/legal';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.PrivacyScreen);

@@ -1,1 +1,3 @@
-export { RecordScreen as default } from '../src/components/history';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.RecordScreen);

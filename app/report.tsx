@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '../src/components/report';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.ReportScreen);

@@ -1,1 +1,3 @@
-export { TermsScreen as default } from '../src/components/legal';
+import { deferred } from '../src/components/deferred';
+
+export default deferred((parts) => parts.TermsScreen);

@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
-import './quietRing';
+import './libraryWarnings';
 import { createDevice } from '../platform/device';
 import { files } from '../platform/files';
 import { printer } from '../platform/printer';

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '../../src/components/history';
+import { deferred } from '../../src/components/deferred';
+
+export default deferred((parts) => parts.HistoryScreen);

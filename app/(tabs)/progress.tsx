@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '../../src/components/progress';
+import { deferred } from '../../src/components/deferred';
+
+export default deferred((parts) => parts.ProgressScreen);

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../src/components/settings';
+import { deferred } from '../../src/components/deferred';
+
+export default deferred((parts) => parts.SettingsScreen);

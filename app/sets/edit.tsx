@@ -1,1 +1,3 @@
-export { SetEditScreen as default } from '../../src/components/sets';
+import { deferred } from '../../src/components/deferred';
+
+export default deferred((parts) => parts.SetEditScreen);

@@ -1,4 +1,4 @@
-import '../../dev/quietRing';
+import '../../dev/libraryWarnings';
 
 // The router's testing library installs Reanimated's mock, which lacks what the ring needs.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));

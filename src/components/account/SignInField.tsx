@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Controller, type FieldValues } from 'react-hook-form';
 
-import { ProblemText, TextBox } from '../common';
-import type { FormFieldProps } from '../common/formField';
-import type { TextBoxProps } from '../common/TextBox';
+import type { TextBoxProps } from '../forms/TextBox';
+import { ProblemText, TextBox } from '../forms';
+import type { FormFieldProps } from '../forms/formField';
 
 type SignInFieldProps<Draft extends FieldValues, Values> = FormFieldProps<Draft, Values> &
     TextBoxProps & {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from './AppButton';
@@ -27,7 +27,8 @@ export function AppDialog({ title, onDismiss, actions, children, testID }: AppDi
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { width, height } = useFormFactor();
-    const fadeMs = useReducedMotion() ? 1 : FADE_MS;
+    // Paper's scale is 0 when motion is reduced, and the library reads a duration of 0 as its default.
+    const fadeMs = Math.max(1, FADE_MS * useTheme().animation.scale);
     return (
         <Modal
             isVisible

@@ -8,8 +8,8 @@ import { useDrillEditor } from '../../hooks/useDrillEditor';
 import { useOpeningValue } from '../../hooks/useOpeningValue';
 import { useWording } from '../../hooks/useWording';
 import { selectDrillsById } from '../../state/drills/selectors';
-import { Icon, ListRow, MissingRecord, ProblemText, RowGroup, SwitchRow } from '../common';
-import { EditorPage } from '../editor';
+import { Icon, ListRow, MissingRecord, RowGroup, SwitchRow } from '../common';
+import { EditorPage, ProblemText } from '../forms';
 
 function DrillForm({ drill, suggestedName }: { drill: Drill | undefined; suggestedName: string }): ReactElement {
     const { t } = useWording();

@@ -13,8 +13,8 @@ import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
 import { describeUse } from '../../i18n/practiceWording';
 import { selectToday } from '../../state/runtime/selectors';
-import { AppButton, AppText, DateField, Heading, ListRow, MissingRecord, Panel, RowGroup } from '../common';
-import { EditorPage } from '../editor';
+import { AppButton, AppText, Heading, ListRow, MissingRecord, Panel, RowGroup } from '../common';
+import { DateField, EditorPage } from '../forms';
 
 function DrillEntryForm({ route }: { route: RecordRoute<'drillEntries'> }): ReactElement {
     const wording = useWording();

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '../../hooks/useWording';
 import { space } from '../../styles';
-import { BlankSlate, GroupedRow, Heading, LongList, TextBox } from '../common';
+import { BlankSlate, GroupedRow, Heading } from '../common';
+import { TextBox } from '../forms';
+import { LongList } from '../lists';
 
 interface DrillSearchListProps<Item> {
     query: string;

@@ -7,8 +7,9 @@ import { DRILL_UNITS } from '../../domain/records';
 import { useOpeningValue } from '../../hooks/useOpeningValue';
 import { useWording } from '../../hooks/useWording';
 import { selectDrills } from '../../state/drills/selectors';
-import { AppText, PickerField, TextField } from '../common';
-import type { FormFieldProps } from '../common/formField';
+import { AppText } from '../common';
+import { PickerField, TextField } from '../forms';
+import type { FormFieldProps } from '../forms/formField';
 
 type DrillFieldProps<Draft extends FieldValues, Values> = Omit<FormFieldProps<Draft, Values>, 'label'>;
 

@@ -1,5 +1,4 @@
 export { AmountField } from './AmountField';
-export { DayDrills } from './DayDrills';
 export { DrillEditScreen } from './DrillEditScreen';
 export { DrillEntryScreen } from './DrillEntryScreen';
 export { DrillPickerSheet } from './DrillPicker';

@@ -10,8 +10,8 @@ import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
 import { saveGame } from '../../state/games/thunks';
-import { DateField, MissingRecord, PickerField } from '../common';
-import { EditorPage } from '../editor';
+import { MissingRecord } from '../common';
+import { DateField, EditorPage, PickerField } from '../forms';
 
 function GameForm({ route }: { route: RecordRoute<'games'> }): ReactElement {
     const { t } = useWording();

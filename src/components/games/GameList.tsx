@@ -9,7 +9,8 @@ import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectGamesByMonth } from '../../state/games/selectors';
 import { radius, size, space, themedStyles } from '../../styles';
-import { AppText, BlankSlate, GroupedRow, Heading, KIND_ICONS, LongList } from '../common';
+import { AppText, BlankSlate, GroupedRow, Heading, KIND_ICONS } from '../common';
+import { LongList } from '../lists';
 
 interface GameListProps {
     filter: GameFilter;

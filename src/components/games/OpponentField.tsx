@@ -8,7 +8,8 @@ import type { GameControl } from '../../hooks/usePlateAppearances';
 import { useWording } from '../../hooks/useWording';
 import { selectRecentOpponents } from '../../state/games/selectors';
 import { radius, size, space, themedStyles } from '../../styles';
-import { AppText, TextField } from '../common';
+import { AppText } from '../common';
+import { TextField } from '../forms';
 
 /** The opponent's name, typed or taken from the recent ones with a tap. */
 export function OpponentField({ control }: { control: GameControl }): ReactElement {

@@ -8,7 +8,8 @@ import { scoresSchema } from '../../domain/gameForm';
 import { LIMITS } from '../../domain/limits';
 import type { GameControl } from '../../hooks/usePlateAppearances';
 import { useWording } from '../../hooks/useWording';
-import { AppText, Heading, Panel, StepperField, Tag } from '../common';
+import { AppText, Heading, Panel, Tag } from '../common';
+import { StepperField } from '../forms';
 
 const SIDES = ['teamScore', 'oppScore'] as const;
 

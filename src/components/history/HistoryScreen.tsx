@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CalendarView } from './CalendarView';
 import { ListView } from './ListView';
@@ -51,11 +52,13 @@ export function HistoryScreen(): ReactElement {
                     onChange={show}
                 />
             </View>
-            {view === 'calendar' ? (
-                <CalendarView position={position} />
-            ) : (
-                <ListView key={searchTaps} filter={filter} onChange={setFilter} autoFocus={searchTaps > 0} />
-            )}
+            <GestureHandlerRootView>
+                {view === 'calendar' ? (
+                    <CalendarView position={position} />
+                ) : (
+                    <ListView key={searchTaps} filter={filter} onChange={setFilter} autoFocus={searchTaps > 0} />
+                )}
+            </GestureHandlerRootView>
         </Page>
     );
 }

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type JournalEntry, REFLECTIONS } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
 import { space, usePalette } from '../../styles';
-import { AppText, Icon, Panel, RowGroup, Tag } from '../common';
-import { MOOD_ICONS } from '../journal';
+import { AppText, Icon, MOOD_ICONS, Panel, RowGroup, Tag } from '../common';
 
 export function JournalDetail({ entry }: { entry: JournalEntry }): ReactElement {
     const { t } = useWording();

@@ -6,7 +6,8 @@ import type { HistoryFilter } from '../../domain/historySearch';
 import { RECORD_KINDS } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
 import { radius, size, space, themedStyles } from '../../styles';
-import { AppText, IconAction, TextBox } from '../common';
+import { AppText, IconAction } from '../common';
+import { TextBox } from '../forms';
 
 export interface ListFiltersProps {
     filter: HistoryFilter;

@@ -13,7 +13,8 @@ import { useFormFactor } from '../../hooks/useFormFactor';
 import { useHistorySearch } from '../../hooks/useHistorySearch';
 import { openRecord } from '../../hooks/useRecordActions';
 import { space } from '../../styles';
-import { GroupedRow, LongList } from '../common';
+import { GroupedRow } from '../common';
+import { LongList } from '../lists';
 
 // A browser takes any scroll for a drag, even the one caused by results getting fewer.
 const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';

@@ -10,8 +10,8 @@ import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
 import { saveJournalEntry } from '../../state/journal/thunks';
-import { DateField, MissingRecord, TextField } from '../common';
-import { EditorPage } from '../editor';
+import { MissingRecord } from '../common';
+import { DateField, EditorPage, TextField } from '../forms';
 
 function JournalForm({ route }: { route: RecordRoute<'journalEntries'> }): ReactElement {
     const { t } = useWording();

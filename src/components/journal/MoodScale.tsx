@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { MOOD_ICONS } from './moodIcons';
 import { type Mood, MOODS } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
 import { radius, space, themedStyles, usePalette } from '../../styles';
-import { Heading, Icon, Tag } from '../common';
+import { Heading, Icon, MOOD_ICONS, Tag } from '../common';
 
 interface MoodScaleProps {
     value: Mood | null;

@@ -6,7 +6,8 @@ import type { PeriodControl } from '../../hooks/usePeriodChoice';
 import { useWording } from '../../hooks/useWording';
 import { periodCaption } from '../../i18n/periodWording';
 import { space } from '../../styles';
-import { AppText, DateBox, Pager, Segments } from '../common';
+import { AppText, Pager, Segments } from '../common';
+import { DateBox } from '../forms';
 
 const EDGES = ['start', 'end'] as const;
 

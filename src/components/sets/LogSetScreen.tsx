@@ -10,7 +10,8 @@ import { useSetRunForm } from '../../hooks/useSetRunForm';
 import { useWording } from '../../hooks/useWording';
 import { describePractice } from '../../i18n/practiceWording';
 import { selectSet } from '../../state/sets/selectors';
-import { AppButton, CheckRow, DateField, MissingRecord, Page, ProblemText, RowGroup } from '../common';
+import { AppButton, CheckRow, MissingRecord, Page, RowGroup } from '../common';
+import { DateField, ProblemText } from '../forms';
 
 /** The button says what it is about to log. */
 function SubmitRun({ control, onPress }: RunFieldProps & { onPress(): void }): ReactElement {

@@ -12,9 +12,9 @@ import { useDeleteSet } from '../../hooks/useSetActions';
 import { type SetEditRoute, useSetAdmission, useSetEditRoute } from '../../hooks/useSetEditRoute';
 import { useWording } from '../../hooks/useWording';
 import { saveSet } from '../../state/sets/thunks';
-import { AppButton, AppText, Heading, MissingRecord, Page, Panel, ProblemText, TextField } from '../common';
+import { AppButton, AppText, Heading, MissingRecord, Page, Panel } from '../common';
 import { AmountField, DrillPickerSheet } from '../drills';
-import { EditorPage } from '../editor';
+import { EditorPage, ProblemText, TextField } from '../forms';
 
 /** In place of an empty list: a hint, which a refused save turns into the reason. */
 function NoLines({ control }: { control: Control<SetDraft, unknown, SetValues> }): ReactElement {

@@ -13,7 +13,8 @@ import { useWording } from '../../hooks/useWording';
 import { selectIsPremium } from '../../state/premium/selectors';
 import { selectHasRoomForSet, selectSets } from '../../state/sets/selectors';
 import { CONTROL_TEXT_SCALE, space } from '../../styles';
-import { AppButton, AppText, BlankSlate, LongList, Page } from '../common';
+import { AppButton, AppText, BlankSlate, Page } from '../common';
+import { LongList } from '../lists';
 
 function SetCount({ total }: { total: number }): ReactElement {
     const { t } = useWording();

@@ -1,4 +1,3 @@
 export { LogSetScreen } from './LogSetScreen';
-export { QuickSets } from './QuickSets';
 export { SetEditScreen } from './SetEditScreen';
 export { SetsScreen } from './SetsScreen';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { SettingRow } from './SettingRow';
 import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectGoalOn } from '../../state/log/selectors';
 import { selectToday } from '../../state/runtime/selectors';
 import { Heading, KIND_ICONS, RowGroup } from '../common';
-import { GoalDialog } from '../today';
-import { SettingRow } from './SettingRow';
+import { GoalDialog } from '../today/GoalDialog';
 
 export function PracticeSection(): ReactElement {
     const { t, amount } = useWording();

@@ -9,7 +9,8 @@ import { clockHour } from '../../i18n/clockWording';
 import { commit } from '../../state/log/thunks';
 import { settingsChanged } from '../../state/preferences/slice';
 import { space } from '../../styles';
-import { AppButton, AppDialog, AppText, PickerField } from '../common';
+import { AppButton, AppDialog, AppText } from '../common';
+import { PickerField } from '../forms';
 
 const twoDigitsBelow = (length: number): string[] => Array.from({ length }, (_, value) => String(value).padStart(2, '0'));
 

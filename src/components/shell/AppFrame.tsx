@@ -2,8 +2,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -17,7 +16,9 @@ import { selectLogStatus } from '../../state/runtime/selectors';
 import { board } from '../../styles';
 import { Icon, type IconName, NoticeHost } from '../common';
 import { QuestionHost } from './QuestionHost';
-import { RecoveryScreen } from './RecoveryScreen';
+import { deferred } from '../deferred';
+
+const RecoveryScreen = deferred((parts) => parts.RecoveryScreen);
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
     icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
@@ -44,7 +45,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     const { theme, language } = useDisplay();
     useClock();
     return (
-        <GestureHandlerRootView style={styles.root}>
+        <View style={styles.root}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <I18nextProvider i18n={wordingFor(language).translator}>
                     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
@@ -57,7 +58,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
                     </PaperProvider>
                 </I18nextProvider>
             </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </View>
     );
 }
 

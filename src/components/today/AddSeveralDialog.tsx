@@ -12,7 +12,8 @@ import { useSavingForm } from '../../hooks/useSavingForm';
 import { useSwingControls } from '../../hooks/useSwingControls';
 import { useWording } from '../../hooks/useWording';
 import { radius, space, usePalette } from '../../styles';
-import { AppButton, AppDialog, AppText, Figure, StepperField } from '../common';
+import { AppButton, AppDialog, AppText, Figure } from '../common';
+import { StepperField } from '../forms';
 
 interface AddSeveralDialogProps {
     date: DateKey;

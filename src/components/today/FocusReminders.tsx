@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectFocuses } from '../../state/journal/selectors';
 import { AppButton } from '../common';
-import { FocusCard } from '../journal';
+import { FocusCard } from './FocusCard';
 
 // Focuses pile up over a long break, and would push the day's practice off the screen.
 const SHOWN_AT_FIRST = 3;

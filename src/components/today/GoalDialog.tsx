@@ -9,7 +9,8 @@ import { useWording } from '../../hooks/useWording';
 import { selectGoalOn } from '../../state/log/selectors';
 import { changeGoal } from '../../state/practice/thunks';
 import { selectToday } from '../../state/runtime/selectors';
-import { AppButton, AppDialog, AppText, StepperField } from '../common';
+import { AppButton, AppDialog, AppText } from '../common';
+import { StepperField } from '../forms';
 
 export function GoalDialog({ onClose }: { onClose(): void }): ReactElement {
     const { t } = useWording();

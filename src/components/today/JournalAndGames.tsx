@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { JournalLine } from './JournalLine';
 import { numberGames } from '../../domain/gameList';
 import type { DateKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectDay } from '../../state/log/selectors';
 import { AppButton, ButtonRow, Heading, KIND_ICONS, RowGroup } from '../common';
-import { GameLine } from '../games';
-import { JournalLine } from '../journal';
+import { GameLine } from '../games/GameLine';
 
 export function JournalAndGames({ date }: { date: DateKey }): ReactElement {
     const { t } = useWording();

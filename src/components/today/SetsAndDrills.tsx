@@ -9,8 +9,8 @@ import { selectDrillEntriesOn } from '../../state/drills/selectors';
 import { selectToday } from '../../state/runtime/selectors';
 import { selectSets } from '../../state/sets/selectors';
 import { AppButton, ButtonRow, Heading, IconTile, KIND_ICONS, ListRow, RowGroup } from '../common';
-import { DayDrills } from '../drills';
-import { QuickSets } from '../sets';
+import { DayDrills } from './DayDrills';
+import { QuickSets } from './QuickSets';
 
 export const SetsAndDrills = memo(function SetsAndDrills({ date }: { date: DateKey }): ReactElement {
     const wording = useWording();

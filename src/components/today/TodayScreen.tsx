@@ -2,12 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AddSeveralDialog } from './AddSeveralDialog';
 import { Counter, type CounterDialog } from './Counter';
 import { DayBanner } from './DayBanner';
 import { DayHeader } from './DayHeader';
 import { FocusReminders } from './FocusReminders';
-import { GoalDialog } from './GoalDialog';
 import { JournalAndGames } from './JournalAndGames';
 import { SetsAndDrills } from './SetsAndDrills';
 import { SwingDock } from './SwingDock';
@@ -17,6 +15,10 @@ import { useAppSelector } from '../../hooks/store';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { selectLoggingDate } from '../../state/runtime/selectors';
 import { board, space, usePalette } from '../../styles';
+import { deferred } from '../deferred';
+
+const AddSeveralDialog = deferred((parts) => parts.AddSeveralDialog);
+const GoalDialog = deferred((parts) => parts.GoalDialog);
 
 interface LayoutProps {
     date: DateKey;

@@ -1,2 +1,1 @@
-export { GoalDialog } from './GoalDialog';
 export { TodayScreen } from './TodayScreen';

@@ -3,7 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
 import type { FormFieldProps } from './formField';
-import { IconAction } from './IconAction';
+import { IconAction } from '../common';
 import { FieldProblemText } from './ProblemText';
 import { steppedFrom, type StepRange } from '../../domain/stepping';
 import { parseTypedNumber } from '../../domain/typedText';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { font, radius, size, space, themedStyles } from '../../styles';
+import { AppText } from '../common';
 
 interface FieldFrameProps {
     label: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText } from '../common';
 import type { FormFieldProps } from './formField';
 import { FieldProblemText } from './ProblemText';
 import { TextBox, type TextBoxProps } from './TextBox';

@@ -5,10 +5,9 @@ import { TouchableRipple } from 'react-native-paper';
 import { DatePickerModal } from 'react-native-paper-dates';
 
 import './pickerLocales';
-import { AppText } from './AppText';
+import { AppText, Icon } from '../common';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import type { FormFieldProps } from './formField';
-import { Icon } from './Icon';
 import { FieldProblemText } from './ProblemText';
 import { toDateKey, toLocalDate } from '../../domain/dates';
 import type { DateKey } from '../../domain/records';

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MOOD_ICONS } from './moodIcons';
 import { hasOpenFocus } from '../../domain/focus';
 import type { JournalEntry } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
-import { Icon, IconTile, KIND_ICONS, ListRow } from '../common';
+import { Icon, IconTile, KIND_ICONS, ListRow, MOOD_ICONS } from '../common';
 
 /** An entry in a list. It opens the editor. */
 export function JournalLine({ entry }: { entry: JournalEntry }): ReactElement {

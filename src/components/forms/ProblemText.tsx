@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from './AppText';
 import type { FieldProblem } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
 import { useWording } from '../../hooks/useWording';
+import { AppText } from '../common';
 
 export function ProblemText({ children }: { children: string }): ReactElement {
     return (

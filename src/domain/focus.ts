@@ -1,5 +1,6 @@
 import { daysNewestFirst, isPracticeDay } from './days';
 import type { Months } from './document';
+import type { JournalDraft } from './journalForm';
 import type { DateKey, JournalEntry } from './records';
 
 /** The entry asks for a reminder, and the player has not ticked it off. */
@@ -18,4 +19,10 @@ export function focusesOn(months: Months, date: DateKey): JournalEntry[] {
         if (isPracticeDay(day)) break;
     }
     return focuses;
+}
+
+/** A focus that was ticked off stays so, until it is reworded or its reminder is switched. */
+export function toJournalEntry(id: string, draft: JournalDraft, before?: JournalEntry): JournalEntry {
+    const isSameReminder = before?.nextFocus === draft.nextFocus && before.remindNext === draft.remindNext;
+    return { id, ...draft, reminderShown: isSameReminder && before.reminderShown };
 }

@@ -28,9 +28,3 @@ export function journalDraft(date: DateKey, entry?: JournalEntry): JournalDraft 
     const { note = '', mood = null, wentWell = '', noticed = '', nextFocus = '', remindNext = false } = entry ?? {};
     return { date, note, mood, wentWell, noticed, nextFocus, remindNext };
 }
-
-/** A focus that was ticked off stays so, until it is reworded or its reminder is switched. */
-export function toJournalEntry(id: string, draft: JournalDraft, before?: JournalEntry): JournalEntry {
-    const isSameReminder = before?.nextFocus === draft.nextFocus && before.remindNext === draft.remindNext;
-    return { id, ...draft, reminderShown: isSameReminder && before.reminderShown };
-}

@@ -5,23 +5,29 @@ import { join } from 'node:path';
 import serve from '../../scripts/serve';
 import { byId, expect, test, untilSaved } from '../support/browser';
 
-function ownSourcesIn(platform) {
+function sourcesIn(platform, bundle = '') {
     const folder = `dist/_expo/static/js/${platform}`;
     return readdirSync(folder)
-        .filter((file) => file.endsWith('.map'))
-        .flatMap((file) => JSON.parse(readFileSync(join(folder, file), 'utf8')).sources)
-        .filter((source) => !source.includes('node_modules'));
+        .filter((file) => file.startsWith(bundle) && file.endsWith('.map'))
+        .flatMap((file) => JSON.parse(readFileSync(join(folder, file), 'utf8')).sources);
 }
 
 for (const platform of ['ios', 'android', 'web']) {
     test(`the ${platform} export holds the real services and no file of dev/ or test/`, () => {
-        const sources = ownSourcesIn(platform);
+        const sources = sourcesIn(platform).filter((source) => !source.includes('node_modules'));
         expect(sources).toEqual(
             expect.arrayContaining(['/index.ts', '/platform/storage.ts', expect.stringContaining('/platform/billing')])
         );
         expect(sources.filter((source) => /(^|\/)(dev|test|bench|__tests__)\//.test(source))).toEqual([]);
     });
 }
+
+test("the web's first bundle leaves out the libraries that Today's first frame does not need", () => {
+    const later = ['zod', 'react-hook-form', 'react-native-reanimated', 'react-native-calendars', 'react-native-gifted-charts'];
+    const foundIn = (sources) => later.filter((library) => sources.some((source) => source.includes(`/${library}/`)));
+    expect(foundIn(sourcesIn('web', 'index'))).toEqual([]);
+    expect(foundIn(sourcesIn('web', 'parts'))).toEqual(later);
+});
 
 test('the web export, served from outside the checkout, logs swings and ignores the dev switches', async ({ page }) => {
     const folder = mkdtempSync(join(tmpdir(), 'hitofuri-'));

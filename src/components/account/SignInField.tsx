@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Controller, type FieldValues } from 'react-hook-form';
 
-import type { TextBoxProps } from '../forms/TextBox';
 import { ProblemText, TextBox } from '../forms';
 import type { FormFieldProps } from '../forms/formField';
+import type { TextBoxProps } from '../forms/TextBox';
 
 type SignInFieldProps<Draft extends FieldValues, Values> = FormFieldProps<Draft, Values> &
     TextBoxProps & {

@@ -5,8 +5,8 @@ import { amountStep } from '../../domain/drills';
 import { LIMITS } from '../../domain/limits';
 import type { DrillUnit } from '../../domain/records';
 import type { StepRange } from '../../domain/stepping';
-import type { StepperFieldProps } from '../forms/StepperField';
 import { StepperField } from '../forms';
+import type { StepperFieldProps } from '../forms/StepperField';
 
 type AmountFieldProps<Draft extends FieldValues, Values> = Omit<StepperFieldProps<Draft, Values>, keyof StepRange | 'decimal'> & {
     unit: DrillUnit | 'swings';

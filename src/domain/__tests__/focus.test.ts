@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { logOf } from '../../../test/support/documents';
 import { addDays } from '../dates';
-import { focusesOn } from '../focus';
-import { journalDraft, toJournalEntry } from '../journalForm';
+import { focusesOn, toJournalEntry } from '../focus';
+import { journalDraft } from '../journalForm';
 
 const focus = (nextFocus) => ({ nextFocus, remindNext: true });
 const shownOn = ({ months }, date) => focusesOn(months, date).map(({ nextFocus }) => nextFocus);

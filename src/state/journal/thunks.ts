@@ -1,5 +1,6 @@
 import { findRecord } from '../../domain/days';
-import { type JournalDraft, toJournalEntry } from '../../domain/journalForm';
+import { toJournalEntry } from '../../domain/focus';
+import type { JournalDraft } from '../../domain/journalForm';
 import type { JournalEntry } from '../../domain/records';
 import { selectMonths } from '../log/selectors';
 import { saveRecord } from '../records/thunks';

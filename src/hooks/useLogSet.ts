@@ -39,7 +39,7 @@ export function useLogSet(set: PracticeSet): (run: RunToLog) => Promise<boolean>
             kind: replaced?.kind,
             text: t(isToday ? 'sets.logged' : 'sets.loggedOn', { name: set.name, date: wording.date(receipt.date, 'short') }),
             detail: replaced ? `${practice}\n${replaced.text}` : practice,
-            action: { label: t('common.undo'), onPress: () => dispatch(takeBackPractice(receipt)), ignoresDoubleTap: true },
+            action: { label: t('common.undo'), onPress: () => dispatch(takeBackPractice(receipt)) },
         });
         return true;
     };

@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from './AppButton';
 import { AppText } from './AppText';
 import { NoticeHost } from './NoticeHost';
+import { TapShield } from './TapShield';
+import { useSecondTapGuard } from '../../hooks/secondTap';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { radius, size, space, themedStyles } from '../../styles';
 
@@ -29,6 +31,7 @@ export function AppDialog({ title, onDismiss, actions, children, testID }: AppDi
     const { width, height } = useFormFactor();
     // Paper's scale is 0 when motion is reduced, and the library reads a duration of 0 as its default.
     const fadeMs = Math.max(1, FADE_MS * useTheme().animation.scale);
+    useSecondTapGuard();
     return (
         <Modal
             isVisible
@@ -63,6 +66,7 @@ export function AppDialog({ title, onDismiss, actions, children, testID }: AppDi
             </KeyboardAvoidingView>
             {/* On a phone a modal covers the app's own toast. */}
             <NoticeHost />
+            <TapShield />
         </Modal>
     );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -7,6 +7,7 @@ import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import type { Notice } from '../../hooks/notices';
+import { ignoreSecondTap } from '../../hooks/secondTap';
 import { radius, size, space, themedStyles, type TintName, usePalette } from '../../styles';
 
 const KINDS: Record<NonNullable<Notice['kind']>, { icon: IconName; tint: TintName }> = {
@@ -16,18 +17,12 @@ const KINDS: Record<NonNullable<Notice['kind']>, { icon: IconName; tint: TintNam
     milestone: { icon: 'trophy', tint: 'amber' },
 };
 
-const SECOND_TAP_MS = 300;
-
 function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactElement {
     const styles = useStyles();
     const { icon, tint } = KINDS[kind];
     const colors = usePalette().tint[tint];
-    const [isTouchable, setTouchable] = useState(!action?.ignoresDoubleTap);
-    useEffect(() => {
-        const timer = setTimeout(() => setTouchable(true), SECOND_TAP_MS);
-        return () => clearTimeout(timer);
-    }, []);
     const act = (): void => {
+        ignoreSecondTap();
         Toast.hide();
         action?.onPress();
     };
@@ -35,11 +30,7 @@ function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactEl
         <View
             role="alert"
             testID="notice"
-            style={[
-                styles.card,
-                { backgroundColor: colors.fill, borderColor: colors.border },
-                !(action && isTouchable) && styles.untouchable,
-            ]}
+            style={[styles.card, { backgroundColor: colors.fill, borderColor: colors.border }, !action && styles.untouchable]}
         >
             <Icon name={icon} color={colors.text} />
             <View style={styles.words}>

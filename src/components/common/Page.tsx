@@ -6,6 +6,7 @@ import { AdSpace } from './AdSpace';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { goBack } from '../../hooks/navigation';
+import { useSecondTapGuard } from '../../hooks/secondTap';
 import { useWording } from '../../hooks/useWording';
 import { board, CONTROL_TEXT_SCALE, size, space, themedStyles } from '../../styles';
 
@@ -41,6 +42,7 @@ export function Page({
     const { t } = useWording();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    useSecondTapGuard(!isTab);
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
     const homeBar = isTab ? 0 : insets.bottom;
     const column = !isTab && styles.column;

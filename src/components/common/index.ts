@@ -24,3 +24,4 @@ export { PremiumLock } from './PremiumLock';
 export { Quantity } from './Quantity';
 export { Segments } from './Segments';
 export { Tag } from './Tag';
+export { TapShield } from './TapShield';

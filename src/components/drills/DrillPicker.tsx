@@ -6,7 +6,7 @@ import { draftOfLine, draftOfNewDrill, type LineDraft } from '../../domain/drill
 import { type DrillChoice, findNamesake } from '../../domain/drills';
 import { useDrillOptions } from '../../hooks/useDrillOptions';
 import { useWording } from '../../hooks/useWording';
-import { AppButton, Icon, ListRow, Page } from '../common';
+import { AppButton, Icon, ListRow, Page, TapShield } from '../common';
 import { UnitTile } from './UnitTile';
 
 interface DrillPickerProps {
@@ -63,6 +63,7 @@ export function DrillPickerSheet({ onPick, onBack, inSet }: DrillPickerProps & {
     return (
         <Modal aria-label={t('drills.picker.title')} onRequestClose={onBack} statusBarTranslucent navigationBarTranslucent>
             <DrillPicker onPick={pick} onBack={onBack} inSet={inSet} />
+            <TapShield />
         </Modal>
     );
 }

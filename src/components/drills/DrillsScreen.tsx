@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { DrillSearchList } from './DrillSearchList';
 import { UnitTile } from './UnitTile';
 import { type DrillUse, matchesSearch } from '../../domain/drills';
+import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { describeUse } from '../../i18n/practiceWording';
@@ -17,12 +18,16 @@ function DrillRow({ drill, lastEntry }: DrillUse): ReactElement {
     const dispatch = useAppDispatch();
     const today = useAppSelector(selectToday);
     const { id, name, unit, archived } = drill;
+    const unarchive = (): void => {
+        ignoreSecondTap();
+        void dispatch(saveDrill({ name, unit, archived: false }, id));
+    };
     const bringBack = (
         <AppButton
             look="text"
             label={wording.t('drills.list.bringBack')}
             accessibilityLabel={wording.t('drills.list.bringBackNamed', { name })}
-            onPress={() => dispatch(saveDrill({ name, unit, archived: false }, id))}
+            onPress={unarchive}
             testID="bring-back-drill"
         />
     );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useWording } from '../../hooks/useWording';
 import { IconAction } from '../common';
 
@@ -12,20 +13,24 @@ export interface Movable {
 
 export function MoveArrows({ name, position, isLast, onMove }: Movable & { name: string }): ReactElement {
     const { t } = useWording();
+    const moveBy = (places: number): void => {
+        ignoreSecondTap();
+        onMove(position + places);
+    };
     return (
         <>
             <IconAction
                 icon="arrow-up"
                 label={t('sets.moveUp', { name })}
                 disabled={position === 0}
-                onPress={() => onMove(position - 1)}
+                onPress={() => moveBy(-1)}
                 testID="move-up"
             />
             <IconAction
                 icon="arrow-down"
                 label={t('sets.moveDown', { name })}
                 disabled={isLast}
-                onPress={() => onMove(position + 1)}
+                onPress={() => moveBy(1)}
                 testID="move-down"
             />
         </>

@@ -6,6 +6,7 @@ import { SetLimitLock } from './SetLimitLock';
 import { SetLineCard } from './SetLineCard';
 import { LIMITS } from '../../domain/limits';
 import { readSetSwings, type SetDraft, setSchema, type SetValues } from '../../domain/setForms';
+import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppDispatch } from '../../hooks/store';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useDeleteSet } from '../../hooks/useSetActions';
@@ -44,6 +45,10 @@ function SetForm({ draft, edited }: SetEditRoute): ReactElement {
     const openPicker = (): void => {
         Keyboard.dismiss();
         setPicking(true);
+    };
+    const removeLine = (position: number): void => {
+        ignoreSecondTap();
+        remove(position);
     };
 
     return (
@@ -86,7 +91,7 @@ function SetForm({ draft, edited }: SetEditRoute): ReactElement {
                     position={position}
                     isLast={position === lines.length - 1}
                     onMove={(target) => move(position, target)}
-                    onRemove={() => remove(position)}
+                    onRemove={() => removeLine(position)}
                 />
             ))}
             <AppButton look="outline" icon="plus" label={t('drills.add')} onPress={openPicker} testID="add-line" />

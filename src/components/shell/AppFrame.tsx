@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TOUCH_WATCH } from '../../hooks/secondTap';
 import { useAppSelector } from '../../hooks/store';
 import { useAnnouncements } from '../../hooks/useAnnouncements';
 import { useBundledFonts } from '../../hooks/useBundledFonts';
@@ -14,7 +15,7 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { wordingFor } from '../../i18n/wording';
 import { selectLogStatus } from '../../state/runtime/selectors';
 import { board } from '../../styles';
-import { Icon, type IconName, NoticeHost } from '../common';
+import { Icon, type IconName, NoticeHost, TapShield } from '../common';
 import { QuestionHost } from './QuestionHost';
 import { deferred } from '../deferred';
 
@@ -45,7 +46,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     const { theme, language } = useDisplay();
     useClock();
     return (
-        <View style={styles.root}>
+        <View style={styles.root} {...TOUCH_WATCH}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <I18nextProvider i18n={wordingFor(language).translator}>
                     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
@@ -58,6 +59,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
                     </PaperProvider>
                 </I18nextProvider>
             </SafeAreaProvider>
+            <TapShield />
         </View>
     );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { addDays } from '../../domain/dates';
+import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectIsLateNight, selectLoggingDate, selectToday } from '../../state/runtime/selectors';
@@ -22,10 +23,14 @@ export function DayBanner(): ReactElement | null {
 
     const text = { tone: isPast ? 'navy' : 'chalk', maxFontSizeMultiplier: CONTROL_TEXT_SCALE } as const;
     const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    const switchDay = (): void => {
+        ignoreSecondTap();
+        dispatch(dateChosen(isPast ? today : addDays(today, -1)));
+    };
     return (
         <TouchableRipple
             role="button"
-            onPress={() => dispatch(dateChosen(isPast ? today : addDays(today, -1)))}
+            onPress={switchDay}
             testID={isPast ? 'back-to-today' : 'log-to-yesterday'}
             style={isPast ? styles.past : styles.lateNight}
         >

@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import type { JournalEntry } from '../../domain/records';
 import { showNotice } from '../../hooks/notices';
+import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppDispatch } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { markFocusDone } from '../../state/journal/thunks';
@@ -19,6 +20,7 @@ export function FocusCard({ entry: { id, date, nextFocus } }: { entry: JournalEn
     const dispatch = useAppDispatch();
 
     async function tickOff(): Promise<void> {
+        ignoreSecondTap();
         if (!(await dispatch(markFocusDone(id, true)))) return;
         const undo = { label: t('common.undo'), onPress: () => dispatch(markFocusDone(id, false)) };
         showNotice({ text: t('journal.focus.tickedOff'), action: undo });

@@ -1,8 +1,6 @@
 import { useCallback, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useAppSelector } from './store';
-import { useWording } from './useWording';
 import { monthOf } from '../domain/dates';
 import type { DateKey, MonthKey } from '../domain/records';
 import { selectToday } from '../state/runtime/selectors';
@@ -22,7 +20,6 @@ export interface CalendarPosition extends Place {
 
 /** Where the calendar stands. Left on today, it moves on at midnight. */
 export function useCalendarPosition(): CalendarPosition {
-    const wording = useWording();
     const today = useAppSelector(selectToday);
     const [away, setAway] = useState<Place | null>(null);
     const showDay = useCallback((date: DateKey) => setAway(date === today ? null : { month: monthOf(date), date }), [today]);
@@ -30,10 +27,7 @@ export function useCalendarPosition(): CalendarPosition {
         ...(away ?? { month: monthOf(today), date: today }),
         isOnToday: away === null,
         showDay,
-        showMonth(month) {
-            setAway(month === monthOf(today) ? null : { month, date: null });
-            AccessibilityInfo.announceForAccessibility(wording.date(month, 'month'));
-        },
+        showMonth: (month) => setAway(month === monthOf(today) ? null : { month, date: null }),
         showToday: () => setAway(null),
     };
 }

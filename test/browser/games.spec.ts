@@ -38,7 +38,7 @@ test('acceptance 6, game result: a game saved 3–3 counts as a tie', async ({ p
 test('a refused game keeps its input, saves once mended, and can be moved to another day', async ({ page }) => {
     const pickDay = async (day) => {
         await byId(page, 'date-field').click();
-        await byId(page, `react-native-paper-dates-day-2027-0-${day}`).click();
+        await byId(page, `day-2027-01-0${day}`).click();
     };
     await page.goto('/game?date=9999-12-31');
     await enterGame(page, '100', '', ['homeRun']);

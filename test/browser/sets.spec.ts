@@ -57,7 +57,7 @@ test('a double tap on Log logs once, and Undo takes it back', async ({ page }) =
 test('a set is logged to a day chosen in the calendar', async ({ page }) => {
     await page.goto('/sets/log?id=sample-set-1&sample=season');
     await byId(page, 'date-field').click();
-    await page.getByTestId('react-native-paper-dates-day-2027-0-4').click();
+    await byId(page, 'day-2027-01-04').click();
     await byId(page, 'log-set').click();
     await expect(byId(page, 'notice')).toContainText('Logged Cage day to Jan 4');
     await expect(byId(page, 'day-drill')).toHaveCount(3);

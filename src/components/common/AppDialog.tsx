@@ -18,14 +18,17 @@ interface AppDialogProps {
     onDismiss(): void;
     /** Buttons that stay in view while the content scrolls. */
     actions?: ReactNode;
+    /** Takes the padding from beside the content, and keeps the dialog at least this wide. */
+    edgeToEdgeWidth?: number;
     children?: ReactNode;
     testID?: string;
 }
 
 const FADE_MS = 120;
+const PADDING = 20;
 
 /** Open for as long as it is rendered. It leaves at once, so it never swallows the next tap. */
-export function AppDialog({ title, onDismiss, actions, children, testID }: AppDialogProps): ReactElement {
+export function AppDialog({ title, onDismiss, actions, edgeToEdgeWidth, children, testID }: AppDialogProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { width, height } = useFormFactor();
@@ -52,12 +55,16 @@ export function AppDialog({ title, onDismiss, actions, children, testID }: AppDi
                 style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}
                 keyboardVerticalOffset={insets.top}
             >
-                <View style={styles.dialog} testID={testID}>
+                <View style={[styles.dialog, { minWidth: edgeToEdgeWidth }]} testID={testID}>
                     <AppText variant="titleLarge" role="heading">
                         {title}
                     </AppText>
                     {children ? (
-                        <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
+                        <ScrollView
+                            keyboardShouldPersistTaps="handled"
+                            style={[styles.body, edgeToEdgeWidth !== undefined && styles.edgeToEdge]}
+                            contentContainerStyle={styles.content}
+                        >
                             {children}
                         </ScrollView>
                     ) : null}
@@ -80,7 +87,7 @@ const useStyles = themedStyles((palette) => ({
         width: '100%',
         maxWidth: size.dialogWidth,
         marginVertical: space.lg,
-        padding: 20,
+        padding: PADDING,
         gap: space.lg,
         borderRadius: radius.lg,
         borderWidth: 1,
@@ -88,5 +95,6 @@ const useStyles = themedStyles((palette) => ({
         backgroundColor: palette.card,
     },
     body: { flexGrow: 0 },
+    edgeToEdge: { marginHorizontal: -PADDING },
     content: { gap: space.md },
 }));

@@ -2,14 +2,12 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { DatePickerModal } from 'react-native-paper-dates';
 
-import './pickerLocales';
+import { DatePickerDialog } from '../calendar';
 import { AppText, Icon } from '../common';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import type { FormFieldProps } from './formField';
 import { FieldProblemText } from './ProblemText';
-import { toDateKey, toLocalDate } from '../../domain/dates';
 import type { DateKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
@@ -37,9 +35,9 @@ export function DateBox({ label, value, onChange, invalid, ref, testID = 'date-f
         Keyboard.dismiss();
         setOpen(true);
     };
-    const pick = ({ date: picked }: { date: Date | undefined }): void => {
+    const pick = (picked: DateKey): void => {
         setOpen(false);
-        if (picked) onChange(toDateKey(picked));
+        onChange(picked);
     };
 
     return (
@@ -52,21 +50,7 @@ export function DateBox({ label, value, onChange, invalid, ref, testID = 'date-f
                     <Icon name="calendar-outline" />
                 </View>
             </TouchableRipple>
-            {isOpen && (
-                <DatePickerModal
-                    visible
-                    mode="single"
-                    locale={language}
-                    label={label}
-                    date={toLocalDate(value > today ? today : value)}
-                    validRange={{ endDate: toLocalDate(today) }}
-                    allowEditing={false}
-                    inputEnabled={false}
-                    onDismiss={() => setOpen(false)}
-                    onChange={pick}
-                    onConfirm={pick}
-                />
-            )}
+            {isOpen && <DatePickerDialog title={label} value={value} latest={today} onPick={pick} onClose={() => setOpen(false)} />}
         </FieldFrame>
     );
 }

@@ -22,6 +22,8 @@ interface DottedCellProps {
 // A phone calls a chosen button "selected"; in a browser only "pressed" is allowed on one.
 const CHOSEN_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
+export const useCellHeight = (): number => (useFormFactor().isTablet ? 68 : size.touch);
+
 /** A day or a month to tap, with a dot for each kind of record in it. */
 export function DottedCell({
     text,
@@ -35,7 +37,7 @@ export function DottedCell({
 }: DottedCellProps): ReactElement {
     const { t } = useWording();
     const styles = useStyles();
-    const { isTablet } = useFormFactor();
+    const minHeight = useCellHeight();
     const contents = kinds.length > 0 ? kinds.map((kind) => t(`common.kind.${kind}`)) : [t('history.day.noRecords')];
     const plainTone: Tone = disabled ? 'disabled' : 'text';
     return (
@@ -48,7 +50,8 @@ export function DottedCell({
             testID={testID}
             style={({ pressed }) => [
                 styles.cell,
-                isTablet && styles.roomy,
+                { minHeight },
+                minHeight > size.touch && styles.roomy,
                 (pressed || selected) && styles.tinted,
                 selected && styles.outlined,
             ]}
@@ -77,12 +80,11 @@ const useStyles = themedStyles((palette) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,
-        minHeight: size.touch,
         borderRadius: radius.md,
         borderWidth: 2,
         borderColor: 'transparent',
     },
-    roomy: { minHeight: 68, gap: 6 },
+    roomy: { gap: 6 },
     tinted: { backgroundColor: palette.tint.neutral.fill },
     outlined: { borderColor: palette.primary },
     text: { lineHeight: 22 },

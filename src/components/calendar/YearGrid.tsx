@@ -9,18 +9,15 @@ import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectMonthPage } from '../../state/history/selectors';
 import { space } from '../../styles';
-import { AppButton, AppDialog, AppText, Pager } from '../common';
+import { AppText, Pager } from '../common';
 
-interface MonthJumpDialogProps {
+interface YearGridProps {
     current: MonthKey;
     last: MonthKey;
     onPick(month: MonthKey): void;
-    onClose(): void;
 }
 
-type MonthCellProps = Omit<MonthJumpDialogProps, 'onClose'> & { month: MonthKey };
-
-function MonthCell({ month, current, last, onPick }: MonthCellProps): ReactElement {
+function MonthCell({ month, current, last, onPick }: YearGridProps & { month: MonthKey }): ReactElement {
     const { date } = useWording();
     const kinds = useAppSelector((state) => kindsIn(selectMonthPage(state, month)));
     return (
@@ -38,16 +35,13 @@ function MonthCell({ month, current, last, onPick }: MonthCellProps): ReactEleme
     );
 }
 
-export function MonthJumpDialog({ onClose, ...choice }: MonthJumpDialogProps): ReactElement {
+/** A year's months, for the quick jump to any of them. */
+export function YearGrid(choice: YearGridProps): ReactElement {
     const { t, date } = useWording();
     const [january, setJanuary] = useState(januaryOf(choice.current));
     const nextJanuary = addMonths(january, 12);
     return (
-        <AppDialog
-            title={t('history.calendar.jump')}
-            onDismiss={onClose}
-            actions={<AppButton grow look="outline" label={t('common.cancel')} onPress={onClose} />}
-        >
+        <View style={styles.year}>
             <Pager
                 previous={{
                     label: t('history.calendar.previousYear'),
@@ -70,11 +64,12 @@ export function MonthJumpDialog({ onClose, ...choice }: MonthJumpDialogProps): R
                     <MonthCell key={month} month={month} {...choice} />
                 ))}
             </View>
-        </AppDialog>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    year: { gap: space.md },
     months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
     month: { width: '25%' },
 });

@@ -12,7 +12,7 @@ import { selectToday } from '../../state/runtime/selectors';
 /** What the calendar library hands to a day. */
 interface DayCellProps {
     date?: DateData;
-    marking?: { selected?: boolean };
+    marking?: { selected?: boolean; disabled?: boolean };
     onPress?(date?: DateData): void;
 }
 
@@ -28,7 +28,7 @@ export function DayCell({ date: given, marking, onPress }: DayCellProps): ReactE
             spokenName={date === today ? wording.t('common.todayDate', { date: name }) : name}
             kinds={kinds}
             selected={marking?.selected === true}
-            disabled={date > today && kinds.length === 0}
+            disabled={marking?.disabled === true || (date > today && kinds.length === 0)}
             isToday={date === today}
             onPress={() => onPress?.(given)}
             testID={`day-${date}`}

@@ -1,0 +1,5 @@
+export { DatePickerDialog } from './DatePickerDialog';
+export { KindLegend } from './KindDots';
+export { MonthGrid, NARROWEST_CALENDAR } from './MonthGrid';
+export { MonthPager } from './MonthPager';
+export { YearGrid } from './YearGrid';

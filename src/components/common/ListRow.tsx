@@ -17,6 +17,7 @@ export interface ListRowProps extends AccessibilityProps {
     /** A control of its own beside the row, since controls must not nest. */
     aside?: ReactNode;
     chevron?: boolean;
+    disabled?: boolean;
     onPress?(): void;
     testID?: string;
 }
@@ -29,6 +30,7 @@ export function ListRow({
     trailing,
     aside,
     chevron,
+    disabled,
     onPress,
     ...rest
 }: ListRowProps): ReactElement {
@@ -52,7 +54,7 @@ export function ListRow({
     return (
         <View style={styles.row}>
             {onPress ? (
-                <TouchableRipple role="button" onPress={() => onPress()} style={styles.fill} {...rest}>
+                <TouchableRipple role="button" disabled={disabled} onPress={() => onPress()} style={styles.fill} {...rest}>
                     {content}
                 </TouchableRipple>
             ) : (

@@ -86,6 +86,8 @@ export const RecordRow = memo(function RecordRow({ record, onOpen, found, isCurr
                 lines={2}
                 leading={<IconTile icon={KIND_ICONS[kind]} tint={kind} />}
                 chevron
+                // Slid aside, partly out of its card, it is no longer a target: a tap only slides it back.
+                disabled={isSwiped}
                 aria-label={[...spoken].join(', ')}
                 onPress={() => unlessSwiped(() => onOpen(record))}
                 accessibilityActions={actions.map((name) => ({ name, label: t(`common.${name}`) }))}

@@ -1,9 +1,7 @@
 import { test } from '../test/support/browser';
-import { ALL_LOOKS, COVERING_LOOKS, optionsFor, SCENES, stage } from '../test/support/scenes';
+import { COVERING_LOOKS, optionsFor, REQUESTED_LOOKS, SCENES, stage } from '../test/support/scenes';
 
-const LOOKS = process.env.LOOKS;
-
-for (const look of LOOKS === 'all' ? ALL_LOOKS : (LOOKS?.split(',') ?? COVERING_LOOKS)) {
+for (const look of REQUESTED_LOOKS ?? COVERING_LOOKS) {
     test.describe(look, () => {
         test.use(optionsFor(look));
         for (const [name, scene] of SCENES) {

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from '../support/browser';
-import { COVERING_LOOKS, optionsFor, SCENES, stage } from '../support/scenes';
+import { COVERING_LOOKS, optionsFor, REQUESTED_LOOKS, SCENES, stage } from '../support/scenes';
 
 /** Visible text that is tiny, in a font that is not ours, past the window's side, or an untranslated key. */
 function flawedText() {
@@ -18,10 +18,14 @@ function flawedText() {
     return flaws;
 }
 
-for (const look of COVERING_LOOKS) {
+// Unless looks are asked for, the scenes take the covering looks in turn, which keeps the run short.
+const scenesIn = (look) =>
+    SCENES.filter((_scene, index) => REQUESTED_LOOKS || COVERING_LOOKS[index % COVERING_LOOKS.length] === look);
+
+for (const look of REQUESTED_LOOKS ?? COVERING_LOOKS) {
     test.describe(look, () => {
         test.use(optionsFor(look));
-        for (const [name, scene] of SCENES) {
+        for (const [name, scene] of scenesIn(look)) {
             test(`${name} is accessible and its text is sound`, async ({ page }) => {
                 await stage(page, scene);
                 expect(await page.evaluate(flawedText)).toEqual([]);

@@ -21,9 +21,11 @@ export const SIZES = {
 /** Between them, every size, and each language in each theme. */
 export const COVERING_LOOKS = ['small-ja-light', 'phone-en-light', 'portrait-ja-dark', 'landscape-en-dark'];
 
-export const ALL_LOOKS = Object.keys(SIZES).flatMap((size) =>
+const ALL_LOOKS = Object.keys(SIZES).flatMap((size) =>
     ['en-light', 'en-dark', 'ja-light', 'ja-dark'].map((rest) => `${size}-${rest}`)
 );
+
+export const REQUESTED_LOOKS = process.env.LOOKS === 'all' ? ALL_LOOKS : process.env.LOOKS?.split(',');
 
 export function optionsFor(look) {
     const [size, language, colorScheme] = look.split('-');

@@ -9,7 +9,6 @@ const ES_MODULE_PACKAGES = [
     'gifted-charts-core',
     'standard-navigation',
     '@shopify/flash-list',
-    'color',
 ];
 
 const phone = (platform) => ({

@@ -3,16 +3,23 @@ import { COVERING_LOOKS, optionsFor, REQUESTED_LOOKS, SCENES, stage } from '../s
 
 /** Visible text that is tiny, in a font that is not ours, past the window's side, or an untranslated key. */
 function flawedText() {
+    const mayOverflow = (element) => {
+        const { overflowX, textOverflow } = getComputedStyle(element);
+        return (
+            overflowX === 'auto' || textOverflow === 'ellipsis' || (element !== document.body && mayOverflow(element.parentElement))
+        );
+    };
     const flaws = [];
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {
         const { parentElement: element, data: text } = texts.currentNode;
         if (!text.trim() || !element.checkVisibility({ opacityProperty: true })) continue;
         const { fontFamily, fontSize } = getComputedStyle(element);
-        const { left, right } = element.getBoundingClientRect();
+        const letters = new Range();
+        letters.selectNode(texts.currentNode);
         if (!/^"?(MPLUS1p|BarlowCondensed|material-community)/.test(fontFamily)) flaws.push(`${text}: ${fontFamily}`);
         if (parseFloat(fontSize) < 12) flaws.push(`${text}: ${fontSize}`);
-        if (left < innerWidth && right > innerWidth + 1) flaws.push(`${text}: off the side`);
+        if (letters.getBoundingClientRect().right > innerWidth + 1 && !mayOverflow(element)) flaws.push(`${text}: off the side`);
         if (/\{\{|^[a-z]+(\.[a-zA-Z]+)+$|undefined|NaN/.test(text)) flaws.push(`${text}: unworded`);
     }
     return flaws;

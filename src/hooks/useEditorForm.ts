@@ -1,12 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { goBack } from './navigation';
-import { useAsk } from './useAsk';
+import { useDiscardGuard } from './useDiscardGuard';
 import { type SavingForm, type SavingFormOptions, useSavingForm } from './useSavingForm';
-import { useWording } from './useWording';
 
 type EditorFormOptions<Draft extends FieldValues, Values> = Omit<SavingFormOptions<Draft, Values>, 'onSaved'> & {
     /** Where a save leads; back by default. */
@@ -23,23 +20,11 @@ export function useEditorForm<Draft extends FieldValues, Values>({
     leaveTo = goBack,
     ...options
 }: EditorFormOptions<Draft, Values>): EditorForm<Draft, Values> {
-    const { t } = useWording();
-    const ask = useAsk();
-    const navigation = useNavigation();
     const [exit, setExit] = useState<{ go(): void } | null>(null);
     const leave = (): void => setExit({ go: leaveTo });
     const form = useSavingForm({ ...options, onSaved: leave });
 
-    usePreventRemove(form.formState.isDirty && !exit, async ({ data }) => {
-        const discard = await ask({
-            title: t('common.discard.title'),
-            message: t('common.discard.message'),
-            acceptLabel: t('common.discard.accept'),
-            declineLabel: t('common.discard.decline'),
-            destructive: true,
-        });
-        if (discard) navigation.dispatch(data.action);
-    });
+    useDiscardGuard(form.formState.isDirty && !exit, (go) => setExit({ go }));
 
     // In an effect, so that the guard above has been lifted first.
     useEffect(() => exit?.go(), [exit]);

@@ -42,3 +42,24 @@ test('a focus written today waits on Today days later, until it is ticked off', 
     await byId(page, 'focus-done').click();
     await expect(byId(page, 'focus-reminder')).toHaveCount(0);
 });
+
+test("the browser's Back asks each time, and Discard goes back one screen", async ({ page }) => {
+    await byId(page, 'journal-note').fill('Late on fastballs');
+    for (const answer of ['confirm-decline', 'confirm-decline', 'confirm-accept']) {
+        await page.evaluate(() => history.back());
+        await expect(byText(page, 'Discard your changes?')).toBeVisible();
+        await expect(page).toHaveURL(/journal/);
+        await expect(byId(page, 'journal-note')).toHaveValue('Late on fastballs');
+        await byId(page, answer).click();
+    }
+    await expect(byId(page, 'write-journal')).toBeVisible();
+    await expect(page).toHaveURL('/');
+});
+
+test('a reload asks first while the form has changes', async ({ page }) => {
+    await byId(page, 'journal-note').fill('Late on fastballs');
+    const question = page.waitForEvent('dialog').then((dialog) => dialog.dismiss().then(() => dialog.type()));
+    await page.evaluate(() => location.reload());
+    expect(await question).toBe('beforeunload');
+    await expect(byId(page, 'journal-note')).toHaveValue('Late on fastballs');
+});

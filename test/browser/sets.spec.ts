@@ -91,7 +91,9 @@ test('where Enter saves a name, the Enter that confirms a conversion does not', 
     await page.goto('/drill?id=sample-drill-0&sample=season');
     await byId(page, 'drill-name').clear();
     await convertAndConfirm(page);
-    await untilSaved(page);
+    await byId(page, 'back').click();
+    await byId(page, 'confirm-decline').click();
+    await byId(page, 'drill-name').press('End');
     await page.keyboard.type('2');
     await page.keyboard.press('Enter');
     await expect(byId(page, 'day-drill').first()).toContainText('素振り2');

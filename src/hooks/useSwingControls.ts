@@ -5,6 +5,7 @@ import { useStore } from 'react-redux';
 import { useAppDispatch } from './store';
 import { useServices } from './useServices';
 import { useWording } from './useWording';
+import type { DateKey } from '../domain/records';
 import { meetsGoal } from '../domain/swings';
 import { selectGoalOn, selectSwingsOn } from '../state/log/selectors';
 import { logPractice, tapSwings, undoSwings } from '../state/practice/thunks';
@@ -15,7 +16,7 @@ export interface SwingControls {
     tap(count: number): void;
     undo(): void;
     /** Resolves false if the batch could not be saved. */
-    addBatch(count: number): Promise<boolean>;
+    addBatch(count: number, date: DateKey): Promise<boolean>;
 }
 
 const AWAKE_MS = 10 * 60_000;
@@ -28,9 +29,8 @@ export function useSwingControls(): SwingControls {
     const { t } = useWording();
 
     return useMemo(() => {
-        function acknowledge(added: number): void {
+        function acknowledge(added: number, date = selectLoggingDate(store.getState())): void {
             const state = store.getState();
-            const date = selectLoggingDate(state);
             const swings = selectSwingsOn(state, date);
             const goal = selectGoalOn(state, date);
             const reachedGoal = meetsGoal(swings, goal) && !meetsGoal(swings - added, goal);
@@ -50,9 +50,9 @@ export function useSwingControls(): SwingControls {
                 void dispatch(undoSwings());
                 acknowledge(0);
             },
-            async addBatch(count) {
-                const receipt = dispatch(logPractice({ swings: count }));
-                acknowledge(count);
+            async addBatch(count, date) {
+                const receipt = dispatch(logPractice({ date, swings: count }));
+                acknowledge(count, date);
                 return (await receipt) !== null;
             },
         };

@@ -97,6 +97,16 @@ test.each([
     expect(screen.queryByTestId('log-to-yesterday')).toBeNull();
 });
 
+test('Add several keeps the day that it was opened for when midnight passes', async () => {
+    await launch({ now: '2027-01-07T23:59:00' });
+    await pressEach('week-2027-01-05', 'add-several');
+    await resumeAt('2027-01-08T00:01:00');
+    await press('several-200');
+    expect(count()).toHaveTextContent('0');
+    await press('week-2027-01-05');
+    expect(count()).toHaveTextContent('200');
+});
+
 test('a day of the strip takes the taps until the date changes', async () => {
     await launch();
     await pressEach('week-2027-01-05', 'add-20');

@@ -22,17 +22,19 @@ interface AddSeveralDialogProps {
 
 const PRESETS = [50, 100, 200, 300, 400, 500];
 
-export function AddSeveralDialog({ date, onClose }: AddSeveralDialogProps): ReactElement {
+export function AddSeveralDialog({ date: shownDate, onClose }: AddSeveralDialogProps): ReactElement {
     const { t } = useWording();
     const { tint } = usePalette();
     const { addBatch } = useSwingControls();
+    // Like any form, it keeps its day when midnight passes.
+    const [date] = useState(shownDate);
     const { swings, goal } = useDayProgress(date);
     // Fixed on opening, so the buttons do not shift under the thumb while the batch saves.
     const [toGoal] = useState(batchToGoal(swings, goal));
     const { control, setValue, submit } = useSavingForm({
         schema: z.object({ count: batchField }),
         defaultValues: { count: '150' },
-        save: ({ count }) => addBatch(count),
+        save: ({ count }) => addBatch(count, date),
         onSaved: onClose,
     });
     const addPreset = (count: number): void => {

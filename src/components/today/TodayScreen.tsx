@@ -13,7 +13,7 @@ import { WEEK_STRIP_HEIGHT, WeekStrip } from './WeekStrip';
 import type { DateKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useFormFactor } from '../../hooks/useFormFactor';
-import { selectLoggingDate } from '../../state/runtime/selectors';
+import { selectLoggingDate, selectToday } from '../../state/runtime/selectors';
 import { board, space, usePalette } from '../../styles';
 import { deferred } from '../deferred';
 
@@ -42,15 +42,20 @@ function DayRecords({ date }: { date: DateKey }): ReactElement {
 function PhoneLayout({ date, onOpen }: LayoutProps): ReactElement {
     const { width, height } = useFormFactor();
     const insets = useSafeAreaInsets();
-    const [isCountHidden, setCountHidden] = useState(false);
+    // Each new day starts at the top, with its ring and its focus.
+    const today = useAppSelector(selectToday);
+    const [countHiddenOn, setCountHiddenOn] = useState<DateKey | null>(null);
     const ringSize = Math.max(140, Math.min(200, width - 168, height - insets.top - insets.bottom - PHONE_CHROME));
     return (
         <View style={[styles.navy, { paddingTop: insets.top }]}>
-            <DayHeader date={date} showsCount={isCountHidden} />
+            <DayHeader date={date} showsCount={countHiddenOn === today} />
             <DayBanner />
             <ScrollView
+                key={today}
                 scrollEventThrottle={32}
-                onScroll={({ nativeEvent }) => setCountHidden(nativeEvent.contentOffset.y > WEEK_STRIP_HEIGHT + ringSize * 0.3)}
+                onScroll={({ nativeEvent }) =>
+                    setCountHiddenOn(nativeEvent.contentOffset.y > WEEK_STRIP_HEIGHT + ringSize * 0.3 ? today : null)
+                }
                 testID="today-scroll"
                 contentContainerStyle={styles.grow}
             >

@@ -44,11 +44,12 @@ export function Page({
     const insets = useSafeAreaInsets();
     useSecondTapGuard(!isTab);
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+    // An open keyboard covers the home bar, so the room kept for it slides under the keyboard too.
     const homeBar = isTab ? 0 : insets.bottom;
     const column = !isTab && styles.column;
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.page} testID={testID}>
             <View style={[styles.headerGround, sides, { paddingTop: insets.top }]}>
                 <View style={[styles.header, isTab && styles.tabHeader]}>
                     {!isTab && (

@@ -25,6 +25,8 @@ export function TextBox({ label, note, invalid, ...input }: TextBoxProps): React
                 cursorColor={palette.primary}
                 onFocus={() => setFocused(true)}
                 onBlur={() => setFocused(false)}
+                // The box grows with its text, so on iOS it is the page that must scroll to keep the caret above the keyboard.
+                scrollEnabled={false}
                 style={[control, input.multiline && styles.multiline]}
                 {...input}
             />

@@ -6,7 +6,8 @@ import type { DateKey, DrillUnit } from './records';
 import { lengthOf, parseTypedNumber } from './typedText';
 
 /** Why a field was refused. A schema's message is one of these; the screen words it. */
-export type FieldProblem = 'required' | 'tooLong' | 'goal' | 'batch' | 'wholeAmount' | 'minutes' | 'score' | 'futureDate';
+export type FieldProblem =
+    'required' | 'tooLong' | 'goal' | 'batch' | 'wholeAmount' | 'minutes' | 'score' | 'noFocus' | 'futureDate';
 
 const isWholeBetween = (value: number, min: number, max: number): boolean =>
     Number.isInteger(value) && value >= min && value <= max;

@@ -20,7 +20,7 @@ export function journalSchema(latestDate: DateKey): z.ZodType<JournalDraft, Jour
         })
         .refine(({ nextFocus, remindNext }) => !remindNext || nextFocus !== '', {
             path: ['nextFocus'],
-            error: 'required' satisfies FieldProblem,
+            error: 'noFocus' satisfies FieldProblem,
         });
 }
 

@@ -4,6 +4,7 @@ import { useLastEntry } from './useLastEntry';
 import { useOpeningValue } from './useOpeningValue';
 import { type RecordEditor, useRecordEditor } from './useRecordEditor';
 import type { RecordRoute } from './useRecordRoute';
+import { useWording } from './useWording';
 import { draftOfLine, draftOfNewDrill, type EntryDraft, entrySchema, type EntryValues, type LineDraft } from '../domain/drillForms';
 import { lineOf } from '../domain/drills';
 import type { DrillEntry } from '../domain/records';
@@ -18,12 +19,14 @@ export type DrillEntryForm = RecordEditor<EntryDraft, EntryValues> & {
 };
 
 export function useDrillEntryForm(route: RecordRoute<'drillEntries'>): DrillEntryForm {
+    const { t } = useWording();
     const { date, record } = route;
     const drill = useOpeningValue((state) => record && selectDrillsById(state).get(record.drillId));
     const form = useRecordEditor(route, {
         schemaFor: entrySchema,
         defaultValues: { date, line: record && drill ? draftOfLine(lineOf(drill, record.amount)) : draftOfNewDrill('') },
         saveWith: saveDrillEntry,
+        savedNotice: t('drills.entry.saved'),
     });
     const line = useWatch({ control: form.control, name: 'line' });
     const lastEntry = useLastEntry(line.drillId);

@@ -20,7 +20,7 @@ interface RecordEditorOptions<List extends RecordList, Draft extends DatedDraft,
     schemaFor(latestDate: DateKey): z.ZodType<Values, Draft>;
     defaultValues: DefaultValues<Draft>;
     saveWith(values: Values, before?: RecordIn<List>): SavingThunk;
-    savedNotice?: string;
+    savedNotice: string;
 }
 
 export type RecordEditor<Draft extends DatedDraft, Values> = EditorForm<Draft, Values> & {
@@ -47,7 +47,7 @@ export function useRecordEditor<List extends RecordList, Draft extends DatedDraf
         defaultValues,
         async save(values) {
             const saved = await dispatch(saveWith(values, before));
-            if (saved && savedNotice) showNotice({ text: savedNotice });
+            if (saved) showNotice({ text: savedNotice });
             return saved;
         },
     });

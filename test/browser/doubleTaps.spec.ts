@@ -27,6 +27,7 @@ for (const [pointer, tap] of Object.entries(TAPS)) {
             await byId(page, 'drill-amount').fill('25');
             await doubleTap(page, 'drill-entry-save', () => byId(page, 'add-10').waitFor());
             await expect(byId(page, 'day-drill')).toHaveText(['Bunting25reps']);
+            await expect(byId(page, 'notice')).toContainText('Drill entry saved');
         });
 
         test('leaves a dialog open, stays on yesterday, and counts twice on +10', async ({ page }) => {

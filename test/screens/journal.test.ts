@@ -56,14 +56,16 @@ describe('the journal editor', () => {
     });
 
     test('asks for a note, and for a focus only while its reminder is on', async () => {
+        const noFocus = 'Write a focus, or turn off the reminder below.';
         await launch({ url: '/journal' });
         await type('journal-note', '　 ');
         await press('journal-remind');
-        expect(screen.queryByText('Fill this in to save.')).toBeNull();
+        expect(screen.queryByText(noFocus)).toBeNull();
         await press('journal-save');
-        expect(screen.getAllByText('Fill this in to save.')).toHaveLength(2);
+        expect(screen.getByText(noFocus)).toBeVisible();
         await press('journal-remind');
-        expect(screen.getAllByText('Fill this in to save.')).toHaveLength(1);
+        expect(screen.queryByText(noFocus)).toBeNull();
+        expect(screen.getByText('Fill this in to save.')).toBeVisible();
     });
 
     test('refuses a future date that arrives by link', async () => {

@@ -94,10 +94,13 @@ describe('one tap on Today', () => {
         expect(await storedEntries(app)).toHaveLength(4);
     });
 
-    test('a second tap that lands on the toast as it appears does not undo', async () => {
+    test('as Undo appears, the spot just tapped is shielded from a second tap for a moment', async () => {
         const app = await launch({ log: practiceLog() });
+        fireEvent(screen.getByTestId('quick-log-set'), 'touchStart', { nativeEvent: { pageX: 300, pageY: 100 } });
         await press('quick-log-set');
-        await press('notice-action');
+        expect(screen.getByTestId('tap-shield')).toHaveStyle({ left: 276, top: 76, width: 48, height: 48 });
+        await settle();
+        expect(screen.queryByTestId('tap-shield')).toBeNull();
         expect(await storedEntries(app)).toEqual(usualOn(TODAY));
     });
 

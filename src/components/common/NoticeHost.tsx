@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import type { Notice } from '../../hooks/notices';
 import { ignoreSecondTap } from '../../hooks/secondTap';
+import { useAppSelector } from '../../hooks/store';
+import { selectOffersOtherDay } from '../../state/runtime/selectors';
 import { radius, size, space, themedStyles, type TintName, usePalette } from '../../styles';
 
 const KINDS: Record<NonNullable<Notice['kind']>, { icon: IconName; tint: TintName }> = {
@@ -21,6 +23,7 @@ function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactEl
     const styles = useStyles();
     const { icon, tint } = KINDS[kind];
     const colors = usePalette().tint[tint];
+    const hasDayBanner = useAppSelector(selectOffersOtherDay);
     const act = (): void => {
         ignoreSecondTap();
         Toast.hide();
@@ -30,7 +33,11 @@ function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactEl
         <View
             role="alert"
             testID="notice"
-            style={[styles.card, { backgroundColor: colors.fill, borderColor: colors.border }, !action && styles.untouchable]}
+            style={[
+                styles.card,
+                { backgroundColor: colors.fill, borderColor: colors.border },
+                action ? hasDayBanner && styles.belowDayBanner : styles.untouchable,
+            ]}
         >
             <Icon name={icon} color={colors.text} />
             <View style={styles.words}>
@@ -69,6 +76,7 @@ const useStyles = themedStyles((palette) => ({
         borderWidth: 1,
         boxShadow: `0 4px 16px ${palette.backdrop}40`,
     },
+    belowDayBanner: { marginTop: size.touch + space.xs },
     untouchable: { pointerEvents: 'none' },
     words: { flex: 1, paddingVertical: space.md },
 }));

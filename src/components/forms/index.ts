@@ -1,7 +1,7 @@
 export { DateBox, DateField } from './DateField';
 export { EditorPage } from './EditorPage';
 export { PickerField } from './PickerField';
-export { ProblemText, FieldProblemText } from './ProblemText';
+export { ProblemText } from './ProblemText';
 export { StepperField } from './StepperField';
 export { TextBox } from './TextBox';
 export { TextField } from './TextField';

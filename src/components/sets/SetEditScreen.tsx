@@ -64,6 +64,7 @@ function SetForm({ draft, edited }: SetEditRoute): ReactElement {
                 label={t('sets.editor.name')}
                 placeholder={t('sets.editor.namePlaceholder')}
                 limit={LIMITS.nameLength}
+                autoFocus={draft.name === ''}
                 enterKeyHint="done"
                 testID="set-name"
             />

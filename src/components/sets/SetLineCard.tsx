@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Movable, MoveArrows } from './MoveArrows';
 import type { SetDraft, SetValues } from '../../domain/setForms';
 import { useAppSelector } from '../../hooks/store';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
 import { selectDrillsById } from '../../state/drills/selectors';
 import { space } from '../../styles';
@@ -16,8 +17,13 @@ interface SetLineCardProps extends Movable {
     onRemove(): void;
 }
 
+/** In a narrower window the line's number gives way, so that a name like ティーバッティング is not broken in two. */
+const NUMBERED_WIDTH = 370;
+
 export function SetLineCard({ control, onRemove, ...place }: SetLineCardProps): ReactElement {
     const { t } = useWording();
+    const { width, fontScale } = useFormFactor();
+    const isNumbered = width / fontScale >= NUMBERED_WIDTH;
     const path = `lines.${place.position}` as const;
     const line = useWatch({ control, name: path });
     const isArchived = useAppSelector((state) => line.drillId !== null && selectDrillsById(state).get(line.drillId)?.archived);
@@ -26,8 +32,8 @@ export function SetLineCard({ control, onRemove, ...place }: SetLineCardProps): 
     return (
         <Panel style={styles.card} testID="set-line">
             <View style={styles.head}>
-                <IconTile letter={String(place.position + 1)} />
-                <AppText variant="titleSmall" style={styles.name}>
+                {isNumbered && <IconTile letter={String(place.position + 1)} />}
+                <AppText variant="titleSmall" style={[styles.name, isNumbered && styles.afterNumber]}>
                     {isArchived ? t('sets.list.archivedDrill', { name }) : name}
                 </AppText>
                 <MoveArrows name={name} {...place} />
@@ -51,6 +57,7 @@ export function SetLineCard({ control, onRemove, ...place }: SetLineCardProps): 
 
 const styles = StyleSheet.create({
     card: { gap: space.sm, paddingVertical: 10 },
-    head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
-    name: { flex: 1, minWidth: 0, marginLeft: 10 },
+    head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+    name: { flex: 1, minWidth: 0 },
+    afterNumber: { marginLeft: 10 },
 });

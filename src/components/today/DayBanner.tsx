@@ -6,7 +6,7 @@ import { addDays } from '../../domain/dates';
 import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
-import { selectIsLateNight, selectLoggingDate, selectToday } from '../../state/runtime/selectors';
+import { selectLoggingDate, selectOffersOtherDay, selectToday } from '../../state/runtime/selectors';
 import { dateChosen } from '../../state/runtime/slice';
 import { board, CONTROL_TEXT_SCALE, size, space } from '../../styles';
 import { AppText } from '../common';
@@ -17,9 +17,9 @@ export function DayBanner(): ReactElement | null {
     const dispatch = useAppDispatch();
     const today = useAppSelector(selectToday);
     const date = useAppSelector(selectLoggingDate);
-    const isLateNight = useAppSelector(selectIsLateNight);
+    const isShown = useAppSelector(selectOffersOtherDay);
     const isPast = date !== today;
-    if (!isPast && !isLateNight) return null;
+    if (!isShown) return null;
 
     const text = { tone: isPast ? 'navy' : 'chalk', maxFontSizeMultiplier: CONTROL_TEXT_SCALE } as const;
     const isThisYear = date.slice(0, 4) === today.slice(0, 4);

@@ -48,6 +48,7 @@ export const common = defineStrings(
             wholeAmount: 'Enter a whole number from 1 to {{maxAmount, number}}.',
             minutes: 'Enter a number from 0.1 to {{maxAmount, number}}, with one decimal at most.',
             score: 'Enter a whole number from 0 to {{maxScore}}.',
+            noFocus: 'Write a focus, or turn off the reminder below.',
             futureDate: 'Choose today or an earlier date.',
         },
         discard: {
@@ -104,11 +105,12 @@ export const common = defineStrings(
             wholeAmount: '1〜{{maxAmount, number}}の整数を入力してください。',
             minutes: '0.1〜{{maxAmount, number}}の数を、小数第1位までで入力してください。',
             score: '0〜{{maxScore}}の整数を入力してください。',
+            noFocus: '入力するか、下の表示をオフにしてください。',
             futureDate: '今日以前の日付を選んでください。',
         },
         discard: {
             title: '変更を破棄しますか？',
-            message: '入力した内容はまだ保存されていません。',
+            message: '入力した内容は保存されません。',
             accept: '破棄する',
             decline: '編集を続ける',
         },

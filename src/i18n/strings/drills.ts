@@ -28,6 +28,7 @@ export const drills = defineStrings(
         },
         entry: {
             editTitle: 'Edit drill entry',
+            saved: 'Drill entry saved',
             change: 'Change',
             amount: 'Amount',
             namesake: 'You already have “{{name}}”, so that drill is used.',
@@ -82,6 +83,7 @@ export const drills = defineStrings(
         },
         entry: {
             editTitle: '種目の記録を編集',
+            saved: '種目の記録を保存しました',
             change: '変更',
             amount: '練習量',
             namesake: '「{{name}}」は登録済みのため、その種目を使います。',
@@ -89,7 +91,7 @@ export const drills = defineStrings(
         editor: {
             title: '種目を編集',
             nameTaken: '同じ単位の「{{name}}」がすでにあります。別の名前にしてください。',
-            inUse: '記録やセットで使っている種目は、単位の変更と削除ができません。名前を変えると、過去の記録にも反映されます。',
+            inUse: '記録やセットで使用中のため、単位の変更と削除はできません。名前の変更は過去の記録にも反映します。',
             archive: 'アーカイブ',
             archiveHint: '種目を選ぶ画面に表示しません。記録は残ります。',
             deleteTitle: '「{{name}}」を削除しますか？',
@@ -106,7 +108,7 @@ export const drills = defineStrings(
             past: '{{date}}の練習',
             emptyToday: '今日の種目はまだありません',
             emptyPast: 'この日の種目はありません',
-            emptyMessage: 'いつもの練習メニューをセットに保存すると、1タップで記録できます。',
+            emptyMessage: 'いつもの練習をセットにすると、\n1タップで記録できます。',
         },
     }
 );

@@ -29,13 +29,13 @@ export const journal = defineStrings(
         andGames: 'ノートと試合',
         saved: 'ノートを保存しました',
         prompt: {
-            note: 'ひとことだけでも保存できます。続きはあとから書けます。',
+            note: 'ひとことだけでも保存できます。\n続きはあとから書けます。',
             wentWell: 'これからも続けたいことは？',
             noticed: 'いつもと違ったことは？',
             nextFocus: '次に試したいことをひとつ',
         },
         remindNext: '次の練習で表示する',
-        remindNextHint: '次に練習する日まで「今日」の画面に表示します。',
+        remindNextHint: '次に練習する日まで、\n「今日」に表示します。',
         nextSession: '次の練習：{{focus}}',
         focus: {
             from: '{{date}}からの課題',

@@ -39,7 +39,7 @@ export const today = defineStrings(
         overGoal: '+{{count, number}}回',
         goalMet: '目標達成',
         lastAddition: '{{time}}に+{{count, number}}',
-        firstPrompt: '+10をタップして、最初の素振りを記録しましょう。',
+        firstPrompt: '+10をタップして、\n最初の素振りを記録しましょう。',
         markRest: '休養日にする',
         restDay: '休養日',
         resting: '休むことも練習のうちです。',

@@ -12,6 +12,7 @@ export const selectToday = (state: RootState): DateKey => state.runtime.today;
 /** The day that the Today screen shows and logs to. */
 export const selectLoggingDate = (state: RootState): DateKey => state.runtime.pastDate ?? state.runtime.today;
 
-export const selectIsLateNight = (state: RootState): boolean => isLateNight(state.runtime.now);
+/** Today offers another day: the way back from a past one, or yesterday while it is late at night. */
+export const selectOffersOtherDay = ({ runtime }: RootState): boolean => runtime.pastDate !== null || isLateNight(runtime.now);
 
 export const selectAnnouncement = (state: RootState): Announcement | null => state.runtime.announcement;

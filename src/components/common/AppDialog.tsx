@@ -27,7 +27,7 @@ interface AppDialogProps {
 const FADE_MS = 120;
 const PADDING = 20;
 
-/** Open for as long as it is rendered. It leaves at once, so it never swallows the next tap. */
+/** Open for as long as it is rendered. It leaves at once, so no fading backdrop swallows the next tap. */
 export function AppDialog({ title, onDismiss, actions, edgeToEdgeWidth, children, testID }: AppDialogProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();

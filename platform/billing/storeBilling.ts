@@ -87,7 +87,11 @@ export function createStoreBilling(productIds: Record<BillingPeriod, string>): B
                 return 'unreachable';
             }
         },
-        restore: () => connected(restorePurchases).then(getEntitlement),
+        async restore() {
+            // Apple's restore asks for a password, which a subscriber whom the store already lists can be spared.
+            const listed = await getEntitlement();
+            return listed.premium ? listed : connected(restorePurchases).then(getEntitlement);
+        },
         manage: () => deepLinkToSubscriptions({ skuAndroid: ownedSku, packageNameAndroid: Constants.expoConfig?.android?.package }),
     };
 }

@@ -19,7 +19,7 @@ export interface Billing {
     /** Never empty. */
     getProducts(): Promise<Product[]>;
     purchase(productId: string, appUserId: string): Promise<PurchaseOutcome>;
-    /** Like `getEntitlement`, but the store may first ask the player to sign in to it. */
+    /** Like `getEntitlement`, but the store may first ask the player to sign in to it. Rejects if they decline. */
     restore(): Promise<Entitlement>;
     getEntitlement(): Promise<Entitlement>;
     /** Opens the store's subscription page. */

@@ -85,6 +85,13 @@ test('Restore says when there is nothing, and takes a purchase made on another p
     expect(screen.getByText('Premium restored')).toBeOnTheScreen();
 });
 
+test("dismissing the store's password prompt is not blamed on the connection", async () => {
+    const app = await openPaywall();
+    app.services.billing.restore = () => Promise.reject(new Error('Request Canceled'));
+    await press('paywall-restore');
+    expect(screen.getByTestId('store-message')).toHaveTextContent(/^Purchases were not restored.*sign in if the store asks/);
+});
+
 test.each([
     ['terms', 'Renewing and cancelling'],
     ['privacy', 'Your account'],

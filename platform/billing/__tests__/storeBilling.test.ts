@@ -193,12 +193,17 @@ describe('the entitlement', () => {
     test('a restore grants a purchase made under another app account', async () => {
         owns(paid({ appAccountToken: 'OLD-PHONE', obfuscatedAccountIdAndroid: 'old-phone' }));
         expect(await billing.restore()).toMatchObject({ premium: true, appUserId: 'old-phone' });
-        expect(mockNative.syncIOS).toHaveBeenCalledTimes(isIos ? 1 : 0);
+        expect(mockNative.syncIOS).not.toHaveBeenCalled();
     });
 });
 
 if (isIos) {
     describe('on the App Store', () => {
+        test('a restore finds a purchase that is listed only after signing in to the store', async () => {
+            mockNative.syncIOS.mockImplementation(async () => Boolean(owns(paid())));
+            expect(await billing.restore()).toMatchObject({ premium: true });
+        });
+
         test('Premium runs to the later of the expiry and the grace period', async () => {
             const renewalInfoIOS = { willAutoRenew: true, gracePeriodExpirationDate: NOW + 5 * DAY };
             owns(paid({ expirationDateIOS: NOW + DAY }), paid({ expirationDateIOS: NOW - DAY, renewalInfoIOS }));

@@ -39,6 +39,10 @@ export const premium = defineStrings(
                 text: 'No subscription to restore',
                 detail: 'Check that this device uses the store account that bought Premium.',
             },
+            unfinished: {
+                text: 'Purchases were not restored',
+                detail: 'To restore them, stay online and sign in if the store asks.',
+            },
             unreachable: { text: 'Could not reach the store', detail: 'Check your connection and try again.' },
             refused: {
                 text: 'The store refused the purchase',
@@ -98,6 +102,7 @@ export const premium = defineStrings(
                 text: '復元できる購入がありません',
                 detail: '購入したときと同じストアのアカウントか確認してください。',
             },
+            unfinished: { text: '購入の復元は完了していません', detail: '復元には、通信とストアへのサインインが必要です。' },
             unreachable: { text: 'ストアに接続できませんでした', detail: '通信状況を確認して、もう一度お試しください。' },
             refused: {
                 text: '購入が承認されませんでした',

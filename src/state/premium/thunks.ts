@@ -6,7 +6,8 @@ import type { AppThunk } from '../types';
 import { selectCachedEntitlement, selectEntitlement, selectIsPremium } from './selectors';
 import { purchaseEnded, type PurchaseResult, storeAnswered } from './slice';
 
-export type RestoreResult = 'restored' | 'nothingToRestore' | 'unreachable';
+/** `unfinished` is a store out of reach or a dismissed password prompt: on iOS both arrive with the same error code. */
+export type RestoreResult = 'restored' | 'nothingToRestore' | 'unfinished';
 
 /** The answer holds at once. If it cannot be cached, the next answer tries again. */
 function adopt(answer: Entitlement): AppThunk {
@@ -52,7 +53,7 @@ export function buyPremium(productId: string, appUserId: string): AppThunk<Promi
 
 export function restorePremium(): AppThunk<Promise<RestoreResult>> {
     return async (dispatch, getState) => {
-        if (!(await dispatch(askStore('restore')))) return 'unreachable';
+        if (!(await dispatch(askStore('restore')))) return 'unfinished';
         return selectIsPremium(getState()) ? 'restored' : 'nothingToRestore';
     };
 }

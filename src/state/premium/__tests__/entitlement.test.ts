@@ -77,7 +77,7 @@ test('a refund is noticed on returning to the app, but an unreachable store chan
     await buy();
     goOffline();
     await resume();
-    expect(await store.dispatch(restorePremium())).toBe('unreachable');
+    expect(await store.dispatch(restorePremium())).toBe('unfinished');
     expect(isPremium()).toBe(true);
 
     storeSays(FREE_PLAN);

@@ -103,7 +103,8 @@ export function settleLines(drills: readonly Drill[], lines: readonly DrillLine[
     }
 
     const amounts = lines.map((line) => ({
-        drillId: drills.find(({ id }) => id === line.drillId)?.id ?? idFor(line),
+        // The amount was checked against the line's unit, and the drill's may have changed while the form was open.
+        drillId: drills.find(({ id, unit }) => id === line.drillId && unit === line.unit)?.id ?? idFor(line),
         amount: line.amount,
     }));
     return { amounts, changedDrills };

@@ -21,6 +21,14 @@ describe('naming a drill', () => {
         });
     });
 
+    test('minutes typed for a drill that has since changed its unit stay minutes', () => {
+        const line = { ...typed('Tee work', 'minutes'), drillId: 'tee', amount: 7.5 };
+        expect(settleLines(DRILLS, [line], () => 'new')).toEqual({
+            amounts: [{ drillId: 'new', amount: 7.5 }],
+            changedDrills: [drill('new', 'Tee work', 'minutes')],
+        });
+    });
+
     test('the same name in another unit is another drill', () => {
         expect(findNamesake(DRILLS, typed('Tee work', 'minutes'))).toBeUndefined();
     });

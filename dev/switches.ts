@@ -1,4 +1,4 @@
-import { getLinkingURL, parse } from 'expo-linking';
+import { getLinkingURL } from 'expo-linking';
 
 import type { PurchaseOutcome } from '../src/services/billing';
 
@@ -20,5 +20,6 @@ export interface Switches {
 /** The query of the address that opened the app. */
 export function readSwitches(): Switches {
     const url = getLinkingURL();
-    return (url && parse(url).queryParams) || {};
+    // Not expo-linking's `parse`, which decodes twice and throws on a value that holds a percent sign.
+    return url ? Object.fromEntries(new URL(url).searchParams) : {};
 }

@@ -1,5 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
-
+import { useRouteParams } from './navigation';
 import { useOpeningValue } from './useOpeningValue';
 import { isDateKey } from '../domain/dates';
 import { findRecord, type RecordIn, type RecordList } from '../domain/days';
@@ -16,7 +15,7 @@ export interface RecordRoute<List extends RecordList> {
 
 /** What an editor was opened for: the record of `?id=`, else a new one on `?date=` or today. Null if that record is gone. */
 export function useRecordRoute<List extends RecordList>(list: List): RecordRoute<List> | null {
-    const { id, date } = useLocalSearchParams();
+    const { id, date } = useRouteParams();
     return useOpeningValue((state) => {
         if (id === undefined) return { list, date: isDateKey(date) ? date : selectToday(state) };
         const record = findRecord(selectMonths(state), list, String(id));

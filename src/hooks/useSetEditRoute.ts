@@ -1,6 +1,7 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
+import { useRouteParams } from './navigation';
 import { useAppSelector } from './store';
 import { useOpeningValue } from './useOpeningValue';
 import { useWording } from './useWording';
@@ -21,7 +22,7 @@ export interface SetEditRoute {
 /** The set of `?id=`, else a new one from `?copy=`, from `?day=` or from nothing. Null if the set it names is gone. */
 export function useSetEditRoute(): SetEditRoute | null {
     const { t } = useWording();
-    const { id, copy, day } = useLocalSearchParams();
+    const { id, copy, day } = useRouteParams();
     return useOpeningValue((state) => {
         const drills = selectDrillsById(state);
         if (id === undefined && copy === undefined) {

@@ -1,5 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 
+import { useRouteParams } from './navigation';
 import { useAppSelector } from './store';
 import { type EditorForm, useEditorForm } from './useEditorForm';
 import { useLogSet } from './useLogSet';
@@ -12,7 +13,7 @@ import { selectLoggingDate, selectToday } from '../state/runtime/selectors';
 
 /** "Log from set". It starts on `?date=` or the day that Today is logging to, and ends on Today. */
 export function useSetRunForm(set: PracticeSet): EditorForm<RunDraft, RunValues> {
-    const { date } = useLocalSearchParams();
+    const { date } = useRouteParams();
     const today = useAppSelector(selectToday);
     const defaultValues = useOpeningValue((state) =>
         draftOfRun(set, selectDrillsById(state), isDateKey(date) ? date : selectLoggingDate(state))

@@ -175,7 +175,7 @@ test('old unexported records bring a prompt, which only a successful export clea
 });
 
 function screensOf({ swingEntries, drillEntries, practiceSets, journalEntries, games }) {
-    const each = (records, path) => records.map(({ id }) => `${path}id=${encodeURIComponent(id.toWellFormed())}`);
+    const each = (records, path) => records.map(({ id }) => `${path}id=${encodeURIComponent(id)}`);
     return [
         ...['/', '/history', '/games', '/progress', '/sets', '/drills', '/report'],
         `/record?kind=swings&id=${swingEntries[0]?.date}`,
@@ -191,7 +191,7 @@ const AT_THE_EXTREMES = backupWith({
     'swingEntries.4.date': '1000-01-01',
     'games.1.date': '1000-01-01',
     'journalEntries.0.date': '2027-01-07',
-    'journalEntries.0.id': 'a/b?c#d&e',
+    'journalEntries.0.id': 'a/b?c#d&e%41',
     'practiceSets.0.name': '$t(common.save) {{count}}',
 }).replaceAll('"wall"', '"__proto__"');
 
@@ -209,6 +209,7 @@ test.each([AT_THE_EXTREMES, ...fc.sample(damagedBackup, 12)].map((text, index) =
             await visit(url);
             if (url === '/progress') await press('progress-all-time');
             expect([app.pathname(), screen.queryByTestId('crash')]).toEqual([url.split('?')[0], null]);
+            if (!url.includes('kind=swings')) expect(screen.queryByText('Record not found')).toBeNull();
             if (router.canDismiss()) act(() => router.dismissAll());
         }
     }

@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { DrillNameField, UnitField } from './NewDrillFields';
 import type { Drill } from '../../domain/records';
+import { useRouteParams } from '../../hooks/navigation';
 import { useDrillEditor } from '../../hooks/useDrillEditor';
 import { useOpeningValue } from '../../hooks/useOpeningValue';
 import { useWording } from '../../hooks/useWording';
@@ -48,7 +48,7 @@ function DrillForm({ drill, suggestedName }: { drill: Drill | undefined; suggest
 /** The drill of `?id=`, else a new one called `?name=`. */
 export function DrillEditScreen(): ReactElement {
     const { t } = useWording();
-    const { id, name = '' } = useLocalSearchParams();
+    const { id, name = '' } = useRouteParams();
     const drill = useOpeningValue((state) => (typeof id === 'string' ? selectDrillsById(state).get(id) : undefined));
     if (id !== undefined && !drill) return <MissingRecord title={t('drills.editor.title')} />;
     return <DrillForm drill={drill} suggestedName={String(name)} />;

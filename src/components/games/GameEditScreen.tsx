@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OpponentField } from './OpponentField';
@@ -6,6 +5,7 @@ import { PlateAppearancesField } from './PlateAppearancesField';
 import { ScoreFields } from './ScoreFields';
 import { blankGameDraft, gameDraft, gameSchema } from '../../domain/gameForm';
 import { GAME_TYPES } from '../../domain/records';
+import { useRouteParams } from '../../hooks/navigation';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { type RecordRoute, useRecordRoute } from '../../hooks/useRecordRoute';
 import { useWording } from '../../hooks/useWording';
@@ -15,7 +15,7 @@ import { DateField, EditorPage, PickerField } from '../forms';
 
 function GameForm({ route }: { route: RecordRoute<'games'> }): ReactElement {
     const { t } = useWording();
-    const params = useLocalSearchParams();
+    const params = useRouteParams();
     const startingType = GAME_TYPES.find((type) => type === params.type);
     const { control, submit, remove } = useRecordEditor(route, {
         schemaFor: gameSchema,

@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RecordButtons } from './RecordButtons';
 import { RecordDetail } from './RecordDetail';
 import { isRecordKind, keyOfRecord } from '../../domain/history';
 import type { RecordKind } from '../../domain/records';
+import { useRouteParams } from '../../hooks/navigation';
 import { useOpenedRecord } from '../../hooks/useOpenedRecord';
 import { useWording } from '../../hooks/useWording';
 import { MissingRecord, Page } from '../common';
@@ -22,7 +22,7 @@ function RecordPage({ kind, id }: { kind: RecordKind; id: string }): ReactElemen
 
 export function RecordScreen(): ReactElement {
     const { t } = useWording();
-    const { kind, id } = useLocalSearchParams();
+    const { kind, id } = useRouteParams();
     if (!isRecordKind(kind) || typeof id !== 'string') return <MissingRecord title={t('common.tabs.history')} />;
     return <RecordPage key={keyOfRecord({ kind, id })} kind={kind} id={id} />;
 }

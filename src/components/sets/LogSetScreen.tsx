@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { ItemRow, type RunFieldProps, SwingsRow } from './RunRows';
 import type { PracticeSet } from '../../domain/records';
 import { readSetSwings } from '../../domain/setForms';
+import { useRouteParams } from '../../hooks/navigation';
 import { useOpeningValue } from '../../hooks/useOpeningValue';
 import { useSetRunForm } from '../../hooks/useSetRunForm';
 import { useWording } from '../../hooks/useWording';
@@ -57,7 +57,7 @@ function RunForm({ set }: { set: PracticeSet }): ReactElement {
 
 export function LogSetScreen(): ReactElement {
     const { t } = useWording();
-    const { id } = useLocalSearchParams();
+    const { id } = useRouteParams();
     const set = useOpeningValue((state) => selectSet(state, id));
     return set ? <RunForm set={set} /> : <MissingRecord title={t('sets.logFrom')} />;
 }

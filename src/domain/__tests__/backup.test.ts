@@ -58,6 +58,7 @@ describe('refuses', () => {
         ['games[1]', 'wrongShape', null],
         ['swingEntries[1].count', 'wrongShape', 15],
         ['swingEntries[1].id', 'wrongShape', ''],
+        ['games[0].id', 'wrongShape', '\ud83d'],
         ['dayMetas[0].goal', 'wrongShape', 5001],
         ['drills[0].unit', 'wrongShape', 'laps'],
         ['drills[0].name', 'wrongShape', '  '],

@@ -7,7 +7,8 @@ import { TAP_COUNTS } from '../swings';
 import { BACKUP_VERSION, type BackupEntries, type BackupFile, type BackupList } from './format';
 import { BackupRefusal } from './refusal';
 
-const id = z.string().min(1);
+// Half a surrogate pair is not text, and no link could carry it.
+const id = z.string().regex(/^[^\ud800-\udfff]+$/u);
 // Checked against the calendar when the log is assembled: once a day, not once an entry.
 const date = z.string();
 // Kept in UTC, because records are ordered by this text. Other tools write a space for the T, or +0900 for +09:00.

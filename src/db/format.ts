@@ -1,4 +1,4 @@
-import type { LogDocument, MonthPage } from '../domain/document';
+import type { DayLog, LogDocument, MonthPage } from '../domain/document';
 
 export const STORE_VERSION = 1;
 export const KEY_PREFIX = 'hitofuri/';
@@ -31,9 +31,21 @@ export function toPages({ months, ...undated }: LogDocument): Record<string, obj
     return { ...undated, ...months };
 }
 
+const isWholeDay = (day: DayLog): boolean =>
+    [day.swingEntries, day.drillEntries, day.journalEntries, day.games].every(Array.isArray);
+
+/** Checks the outline alone: checking every record would add a second to the launch at ten years. */
 export function fromPages(pages: [name: string, page: object][], blank: LogDocument): LogDocument {
     const months = Object.fromEntries(pages.filter(([name]) => MONTH_NAME.test(name))) as Record<string, MonthPage>;
-    return { ...blank, ...Object.fromEntries(pages.filter(([name]) => name in blank)), months };
+    const stored: LogDocument = { ...blank, ...Object.fromEntries(pages.filter(([name]) => name in blank)), months };
+    const hasWholeDays = Object.values(months).every((page) => Object.values(page).every(isWholeDay));
+    if (!hasWholeDays || ![stored.drills, stored.practiceSets].every(Array.isArray)) throw new Error('A page has the wrong shape');
+    // A setting that the store lacks, such as one added by a later release, takes its default.
+    return {
+        ...stored,
+        settings: { ...blank.settings, ...stored.settings },
+        installation: { ...blank.installation, ...stored.installation },
+    };
 }
 
 export function encodePage(page: object): string[] {

@@ -82,6 +82,12 @@ test('a launch sweeps orphaned pages and nothing else', async () => {
     expect([...storage.values.keys()].sort()).toEqual(['another-library', ROOT_KEY, ...inUse].sort());
 });
 
+test('a setting that the store lacks takes its default', async () => {
+    const { storage } = await openWith(OLD);
+    storage.values.set(pageKey(storage, 'settings'), '{"defaultGoal":300}');
+    expect((await storeOn(storage).load()).settings).toMatchObject({ defaultGoal: 300, language: 'en', reminderTime: '20:00' });
+});
+
 test('20,000 taps of +10 come back from storage that cannot read 2 MB', async () => {
     const log = logOf({ '2027-01-07': {} });
     log.months['2027-01']['2027-01-07'].swingEntries = Array.from({ length: 20_000 }, () => ({
@@ -110,6 +116,8 @@ test.each([
     ['a missing page', (storage) => storage.values.delete(pageKey(storage, '2026-12')), Error],
     ['a truncated page', (storage) => storage.values.set(pageKey(storage, '2026-12'), '{"2026-12-01":'), SyntaxError],
     ['a page that is no object', (storage) => storage.values.set(pageKey(storage, 'settings'), 'null'), Error],
+    ['a day without its lists', (storage) => storage.values.set(pageKey(storage, '2026-12'), '{"2026-12-01":{}}'), Error],
+    ['drills that are no list', (storage) => storage.values.set(pageKey(storage, 'drills'), '{}'), Error],
     ['a missing root', (storage) => storage.values.delete(ROOT_KEY), Error],
     ['an empty root', (storage) => storage.values.set(ROOT_KEY, ''), SyntaxError],
     ['a root of another shape', (storage) => storage.values.set(ROOT_KEY, '{}'), Error],

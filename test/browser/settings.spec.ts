@@ -32,6 +32,13 @@ test('acceptance 9, reminder skip: a day marked as rest before 20:00 gets no rem
     await expect.poll(() => next.slice(2)).toEqual(['2027-01-08 20:00']);
 });
 
+test('a refused permission turns the reminder off, and says why without scrolling', async ({ page }) => {
+    await page.goto('/settings?notifications=denied');
+    await byId(page, 'reminder-toggle').click();
+    await expect(page.getByText('Allow them in system settings')).toBeInViewport({ ratio: 1 });
+    await expect(byId(page, 'reminder-toggle')).not.toBeChecked();
+});
+
 test('acceptance 10, restore: an exported file reproduces all records on a fresh install', async ({ page, browser }) => {
     const old = await browser.newPage();
     await setClock(old);

@@ -11,7 +11,7 @@ interface AdviceProps extends Pick<ViewProps, 'role' | 'testID'> {
     children?: ReactNode;
 }
 
-/** Something that needs the player's attention, below the rows it is about. */
+/** Something that needs the player's attention, next to the rows it is about. */
 export function Advice({ icon, text, children, ...rest }: AdviceProps): ReactElement {
     const styles = useStyles();
     const palette = usePalette();

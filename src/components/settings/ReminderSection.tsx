@@ -39,6 +39,8 @@ export function ReminderSection(): ReactElement {
     return (
         <>
             <Heading title={t('settings.notifications')} />
+            {/* Above the switch: below it, the answer to a tap could be off the screen. */}
+            {obstacle && <ObstacleAdvice obstacle={obstacle} />}
             <RowGroup>
                 <SwitchRow
                     leading={<Icon name="bell-outline" />}
@@ -55,7 +57,6 @@ export function ReminderSection(): ReactElement {
                     testID="reminder-time"
                 />
             </RowGroup>
-            {obstacle && <ObstacleAdvice obstacle={obstacle} />}
             {isEditingTime && <ReminderTimeDialog time={reminderTime} onClose={() => setEditingTime(false)} />}
         </>
     );

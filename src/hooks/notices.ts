@@ -18,3 +18,5 @@ export function showNotice(notice: Notice): void {
     Toast.show({ type: 'notice', props: notice, visibilityTime: notice.action || notice.detail ? TIME_TO_ACT_MS : BRIEF_MS });
     AccessibilityInfo.announceForAccessibility([notice.text, notice.detail].filter(Boolean).join('. '));
 }
+
+export const hideNotice = (): void => Toast.hide();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { showNotice } from './notices';
+import { hideNotice, showNotice } from './notices';
 import { useAppDispatch } from './store';
 import { useLongTask } from './useLongTask';
 import { useServices } from './useServices';
@@ -39,6 +39,7 @@ export function useRestore(): Restore {
             run(async (showBusy) => {
                 const file = await files.pick();
                 if (!file) return;
+                hideNotice();
                 await showBusy(t('backup.busy.checking'));
                 setOffered(await inspectBackup(file));
             }),

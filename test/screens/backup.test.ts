@@ -60,7 +60,8 @@ test('acceptance 10, restore: an exported file reproduces all records on a fresh
     await pick(fresh, json);
     await press('confirm-accept');
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
-    expect(await readDocument(fresh.services.storage)).toEqual(log);
+    expect(await readDocument(fresh.services.storage)).toEqual(await readDocument(old.services.storage));
+    expect(screen.getByText('Last export: Jan 7, 2027')).toBeVisible();
 
     await press('tab-games');
     expect(byId('games-record')).toHaveTextContent('0-0-1');
@@ -148,6 +149,14 @@ test('without permission, a restore leaves the reminder off and says so', async 
     expect(byId('reminder-toggle')).not.toBeChecked();
     expect(byId('reminder-time-value')).toHaveTextContent('9:15 PM');
     expect(app.services.reminders.calls).not.toContain('requestPermission');
+});
+
+test('the refusal of one file does not stay over the question about the next', async () => {
+    const app = await launch({ url: '/settings' });
+    await pick(app, '');
+    await pick(app, BACKUP_TEXT);
+    expect(byId('confirm-accept')).toBeOnTheScreen();
+    expect(screen.queryByText('Incompatible backup', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a backup can be restored over a store that will not open', async () => {

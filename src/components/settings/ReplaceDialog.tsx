@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import type { Backup } from '../../domain/backup/read';
 import { COUNTED_KINDS, countRecords } from '../../domain/backup/summary';
-import { toDateKey } from '../../domain/dates';
 import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectLog } from '../../state/log/selectors';
@@ -44,9 +43,7 @@ export function ReplaceDialog({ backup, onAccept, onDecline }: ReplaceDialogProp
                 </>
             }
         >
-            <AppText tone="muted">
-                {t('backup.replace.message', { date: date(toDateKey(Date.parse(backup.exportedAt)), 'withYear') })}
-            </AppText>
+            <AppText tone="muted">{t('backup.replace.message', { date: date(backup.exportedOn, 'withYear') })}</AppText>
             {rows.some(({ isFewer }) => isFewer) && (
                 <AppText variant="labelMedium" tone="danger">
                     {t('backup.replace.fewer')}

@@ -9,7 +9,7 @@ const refusal = (reason, subject = '') => expect.objectContaining({ reason, subj
 const CLEAN = readBackup(BACKUP_TEXT);
 
 test('writes back exactly the file that it read', () => {
-    expect(JSON.parse(writeBackup({ ...logOf(), ...CLEAN.log }, CLEAN.exportedAt))).toEqual(JSON.parse(BACKUP_TEXT));
+    expect(JSON.parse(writeBackup({ ...logOf(), ...CLEAN.log }, '2027-01-06T12:00:00.000Z'))).toEqual(JSON.parse(BACKUP_TEXT));
 });
 
 test('counts each kind of record, and swings net of undos', () => {
@@ -22,7 +22,7 @@ describe('reads like the clean file', () => {
         ['a byte-order mark', `\ufeff${BACKUP_TEXT}`],
         ['CRLF and tabs', JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t').replaceAll('\n', '\r\n')],
         ['a moment in another time zone', backupWith({ 'swingEntries.0.createdAt': '2026-12-31T18:00:00+09:00' })],
-        ['a moment as a database writes it', backupWith({ exportedAt: '2027-01-06 07:00:00-0500' })],
+        ['a moment as a database writes it', backupWith({ 'drillEntries.0.createdAt': '2026-12-31 04:10:00-0500' })],
         ['unknown keys', backupWith({ entitlement: { premium: true }, 'games.0.result': 'W', 'settings.0.theme': 'dark' })],
         [
             'plate appearances and sets out of order',

@@ -1,10 +1,12 @@
+import { toDateKey } from '../dates';
 import type { LogDocument } from '../document';
+import type { DateKey } from '../records';
 import { assembleLog, type PortableLog } from './assemble';
 import { BackupRefusal } from './refusal';
 import { checkShape } from './shape';
 
 export interface Backup {
-    exportedAt: string;
+    exportedOn: DateKey;
     log: PortableLog;
 }
 
@@ -21,15 +23,16 @@ function parseJson(text: string): unknown {
 /** The whole file, checked in memory; otherwise it throws a `BackupRefusal`. */
 export function readBackup(text: string): Backup {
     const file = checkShape(parseJson(text));
-    return { exportedAt: file.exportedAt, log: assembleLog(file) };
+    return { exportedOn: toDateKey(Date.parse(file.exportedAt)), log: assembleLog(file) };
 }
 
 /** What the device holds after a restore. Consent is given on a device, so a file cannot give it. */
-export function restoredLog({ log }: Backup, current: LogDocument, mayRemind: boolean): LogDocument {
+export function restoredLog({ log, exportedOn }: Backup, current: LogDocument, today: DateKey, mayRemind: boolean): LogDocument {
     const { analyticsOn, crashOn } = current.settings;
     return {
         ...log,
         settings: { ...log.settings, reminderOn: log.settings.reminderOn && mayRemind, analyticsOn, crashOn },
-        installation: current.installation,
+        // Every record is now in that file. One dated ahead of this clock must not put off the next export prompt.
+        installation: { ...current.installation, lastExportOn: exportedOn < today ? exportedOn : today },
     };
 }

@@ -33,7 +33,7 @@ export async function inspectBackup(file: PickedFile): Promise<Backup> {
 export function restoreBackup(backup: Backup): AppThunk<Promise<Settings>> {
     return async (dispatch, getState, { services }) => {
         const mayRemind = await services.reminders.hasPermission().catch(() => false);
-        const log = restoredLog(backup, selectLog(getState()), mayRemind);
+        const log = restoredLog(backup, selectLog(getState()), dispatch(readClock()), mayRemind);
         if (!(await dispatch(replaceLog(log)))) throw new BackupRefusal('writeFailed');
         dispatch(obstacleChanged(null));
         return log.settings;

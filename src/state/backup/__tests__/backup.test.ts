@@ -8,7 +8,7 @@ import { createTestServices, openStore, readDocument, writeDocument } from '../.
 import { BackupRefusal } from '../../../domain/backup/refusal';
 import { countRecords } from '../../../domain/backup/summary';
 import { selectGoalOn } from '../../log/selectors';
-import { changeGoal, logPractice } from '../../practice/thunks';
+import { changeGoal, logPractice, tapSwings } from '../../practice/thunks';
 import { exportBackup, inspectBackup, restoreBackup } from '../thunks';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-07T19:00:00') }));
@@ -40,7 +40,7 @@ test('export then restore reproduces any log', () =>
     fc.assert(
         fc.asyncProperty(anyLog, async (log) => {
             const fresh = await movedToFreshInstall(await deviceWith(log));
-            expect(await fresh.onDisk()).toEqual(log);
+            expect(await fresh.onDisk()).toEqual({ ...log, installation: { ...log.installation, lastExportOn: '2027-01-07' } });
         }),
         { examples: [[logOf()]] }
     ));
@@ -120,6 +120,33 @@ test.each(['page', 'root'])('a restore whose %s write fails leaves the old log, 
     expect(device.store.getState().log).toEqual(log);
     expect(await device.onDisk()).toEqual(log);
     expect(device.services.reminders.pending).toEqual([]);
+});
+
+test.each([
+    ['2026-11-20T12:00:00', '2026-11-20'],
+    ['2030-01-01T12:00:00', '2027-01-07'],
+])('after restoring a file of %s, the last export is %s', async (moment, lastExportOn) => {
+    const device = await deviceWith(logOf({}, { installation: { lastExportOn: '2027-01-02' } }));
+    await device.restore(backupWith({ exportedAt: new Date(moment).toISOString() }));
+    expect((await device.onDisk()).installation).toMatchObject({ lastExportOn });
+});
+
+test.each([
+    ['is added to the restored log', false, 80],
+    ['goes with a restore that fails', true, 40],
+])('a tap while a restore is being written %s', async (_outcome, isFull, swings) => {
+    const device = await deviceWith(logOf({ '2027-01-07': { swings: 40 } }));
+    const { storage } = device.services;
+    const { write } = storage;
+    storage.isFull = isFull;
+    jest.spyOn(storage, 'write').mockImplementationOnce((entries) => {
+        device.store.dispatch(tapSwings(10));
+        return write(entries);
+    });
+    await Promise.allSettled([device.restore(BACKUP_TEXT)]);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(countRecords(await device.onDisk()).swings).toBe(swings);
+    expect(device.store.getState().log).toEqual(await device.onDisk());
 });
 
 test('an export works on a full store, and raises no save failure', async () => {

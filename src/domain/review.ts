@@ -38,7 +38,7 @@ export interface Review {
 }
 
 /** A coach reads a few pages, however long the period is. */
-export const REVIEW_LIMITS = { games: 20, journalEntries: 8, excerptLength: 200 } as const;
+const REVIEW_LIMITS = { games: 20, journalEntries: 8, excerptLength: 200 } as const;
 
 const MOST_DAYS_BY_DAY = 92;
 const MOST_DAYS_BY_MONTH = 3 * 366;

@@ -1,6 +1,8 @@
 import { button, byId, byText, expect, expectAccessible, setClock, test, untilSaved } from '../support/browser';
 import { signIn } from '../support/signIn';
 
+const HEADER_HEIGHT = 60;
+
 test.beforeEach(({ page }) => setClock(page));
 
 test('acceptance 3, set limit: New set with 3 free sets shows the Paywall, and a purchase carries on', async ({ page }) => {
@@ -49,6 +51,8 @@ test('a double tap on Log logs once, and Undo takes it back', async ({ page }) =
     await byId(page, 'quick-log-set').first().dblclick({ delay: 80 });
     await expect(byId(page, 'notice')).toContainText('100 swings and 3 drills');
     await expect(byId(page, 'swing-count')).toHaveText('240');
+    // On a slow machine the toast can stand still for a few frames on its way in.
+    await expect.poll(async () => (await byId(page, 'notice').boundingBox()).y).toBeCloseTo(HEADER_HEIGHT, 0);
     await byId(page, 'notice-action').click();
     await expect(byId(page, 'swing-count')).toHaveText('140');
     await expect(byId(page, 'day-drill')).toHaveCount(3);

@@ -104,6 +104,12 @@ describe('one tap on Today', () => {
         expect(await storedEntries(app)).toEqual(usualOn(TODAY));
     });
 
+    test('a press on Undo that slides is not given up to the swipe', async () => {
+        await launch({ log: practiceLog() });
+        await press('quick-log-set');
+        expect(screen.getByTestId('notice-action').props.onResponderTerminationRequest()).toBe(false);
+    });
+
     test('it logs to the selected day, and to the new day after midnight', async () => {
         const app = await launch({ log: practiceLog() });
         await press('week-2027-01-05');

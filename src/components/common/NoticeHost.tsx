@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import type { Notice } from '../../hooks/notices';
 import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppSelector } from '../../hooks/store';
 import { selectOffersOtherDay } from '../../state/runtime/selectors';
-import { radius, size, space, themedStyles, type TintName, usePalette } from '../../styles';
+import { CONTROL_TEXT_SCALE, radius, size, space, themedStyles, type TintName, usePalette } from '../../styles';
 
 const KINDS: Record<NonNullable<Notice['kind']>, { icon: IconName; tint: TintName }> = {
     success: { icon: 'check-circle', tint: 'success' },
@@ -50,7 +50,21 @@ function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactEl
                     </AppText>
                 ) : null}
             </View>
-            {action && <AppButton look="text" label={action.label} onPress={act} testID="notice-action" />}
+            {action && (
+                // Not cancelable: the toast's swipe would take over any press that slides 3 points.
+                <TouchableRipple
+                    borderless
+                    role="button"
+                    cancelable={false}
+                    onPress={act}
+                    testID="notice-action"
+                    style={styles.action}
+                >
+                    <AppText variant="labelLarge" tone="neutral" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+                        {action.label}
+                    </AppText>
+                </TouchableRipple>
+            )}
         </View>
     );
 }
@@ -77,6 +91,7 @@ const useStyles = themedStyles((palette) => ({
         boxShadow: `0 4px 16px ${palette.backdrop}40`,
     },
     belowDayBanner: { marginTop: size.touch + space.xs },
+    action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.md },
     untouchable: { pointerEvents: 'none' },
     words: { flex: 1, paddingVertical: space.md },
 }));

@@ -38,6 +38,12 @@ export function ignoreSecondTap(): void {
     expiry = setTimeout(() => setShielded(null), SECOND_TAP_MS);
 }
 
+/** For a control that is meant to be tapped again and again: a screen that closes just then must not shield it. */
+export function allowSecondTap(): void {
+    lastTouch = null;
+    setShielded(null);
+}
+
 /** For what covers other controls as it opens, and uncovers them as it closes. */
 export function useSecondTapGuard(isOpen = true): void {
     useLayoutEffect(() => {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'react-redux';
 
+import { allowSecondTap } from './secondTap';
 import { useAppDispatch } from './store';
 import { useServices } from './useServices';
 import { useWording } from './useWording';
@@ -43,10 +44,12 @@ export function useSwingControls(): SwingControls {
         }
         return {
             tap(count) {
+                allowSecondTap();
                 void dispatch(tapSwings(count));
                 acknowledge(count);
             },
             undo() {
+                allowSecondTap();
                 void dispatch(undoSwings());
                 acknowledge(0);
             },

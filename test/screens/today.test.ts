@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderHook, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildSample, SAMPLES } from '../../dev/samples';
+import { ignoreSecondTap, useShieldedSpot } from '../../src/hooks/secondTap';
 import { logOf } from '../support/documents';
 import { launch, press, resumeAt, settle, TABLET, type } from '../support/launch';
 import { createTestServices } from '../support/services';
@@ -170,4 +171,20 @@ test("the first launch speaks the device's language, and only a tablet may rotat
     expect(app.services.device.allowRotation).toHaveBeenLastCalledWith(false);
     await app.relaunch({ size: TABLET });
     expect(app.services.device.allowRotation).toHaveBeenLastCalledWith(true);
+});
+
+test('a screen that closes just after a swing tap does not shield the button from the next', async () => {
+    await launch();
+    fireEvent(screen.getByTestId('add-10'), 'touchStart', { nativeEvent: { pageX: 170, pageY: 740 } });
+    await press('add-10');
+    act(ignoreSecondTap);
+    expect(renderHook(useShieldedSpot).result.current).toBeNull();
+});
+
+test('a stored record that crashes a screen still leads to recovery', async () => {
+    const printed = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await launch({ log: logOf({ '2027-01-06': { journals: [{ remindNext: true, nextFocus: null }] } }) });
+    await press(screen.getByText('If it keeps happening'));
+    expect(screen.getByTestId('restore-json')).toBeOnTheScreen();
+    printed.mockRestore();
 });

@@ -11,7 +11,7 @@ const LONGEST_MOTION_MS = 500;
 /** Every state worth looking at: an address, test ids to tap, then any further steps. None depends on the language. */
 export const SCENES = readdirSync(FOLDER).flatMap((file) => Object.entries(load(`./${file}`).scenes));
 
-export const SIZES = {
+const SIZES = {
     small: { width: 320, height: 568 },
     phone: { width: 390, height: 844 },
     portrait: { width: 820, height: 1180 },

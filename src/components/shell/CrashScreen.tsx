@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { useAppDispatch } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
+import { logStatusChanged } from '../../state/runtime/slice';
 import { reportCrash } from '../../state/telemetry/thunks';
 import { AppButton, BlankSlate } from '../common';
 import { BareScreen } from './BareScreen';
@@ -20,6 +21,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
                 testID="crash"
             >
                 <AppButton label={t('common.tryAgain')} onPress={retry} />
+                <AppButton look="text" label={t('shell.crash.recover')} onPress={() => dispatch(logStatusChanged('damaged'))} />
             </BlankSlate>
         </BareScreen>
     );

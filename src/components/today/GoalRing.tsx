@@ -1,15 +1,20 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
 
-import type { GoalRingProps } from './SweepingRing';
-import { board } from '../../styles';
+import { firstLap, type GoalRingProps } from './ringLaps';
+import { Arc } from '../common';
 import { deferred } from '../deferred';
 
-function EmptyTrack({ size }: GoalRingProps): ReactElement {
-    return <View style={[StyleSheet.absoluteFill, { borderColor: board.track, borderRadius: size / 2, borderWidth: size / 12 }]} />;
+function StillRing({ laps, size }: GoalRingProps): ReactElement {
+    return (
+        <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
+            <Arc size={size} thickness={size / 12} {...firstLap(laps)} />
+        </Svg>
+    );
 }
 
-const SweepingRing = deferred<GoalRingProps>((parts) => parts.SweepingRing, EmptyTrack);
+const SweepingRing = deferred<GoalRingProps>((parts) => parts.SweepingRing, StillRing);
 
 /** The ring follows the count and never holds it up: not on a tap, nor at launch, when it has Reanimated to load. */
 export function GoalRing({ laps, size }: GoalRingProps): ReactElement {

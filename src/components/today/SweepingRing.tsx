@@ -3,13 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { CircularProgressBase } from 'react-native-circular-progress-indicator';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
+import { firstLap, type GoalRingProps } from './ringLaps';
 import { board } from '../../styles';
-
-export interface GoalRingProps {
-    /** Swings over the goal: 1 is one full lap. */
-    laps: number;
-    size: number;
-}
 
 const SWEEP_MS = 160;
 const RIPPLE_MS = 700;
@@ -30,16 +25,16 @@ function Celebration({ isMet, size }: { isMet: boolean; size: number }): ReactEl
 export const SweepingRing = memo(function SweepingRing({ laps, size }: GoalRingProps): ReactElement {
     const thickness = size / 10;
     const ring = { radius: size / 2, duration: SWEEP_MS, activeStrokeWidth: thickness, inActiveStrokeWidth: thickness };
-    const isMet = laps >= 1;
-    const firstLapColor = isMet ? board.green : board.amber;
+    const { share, color } = firstLap(laps);
     // The library unwinds past its maximum, so each lap is a ring of its own, clamped to 100.
     return (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
-            <Celebration isMet={isMet} size={size} />
+            <Celebration isMet={laps >= 1} size={size} />
             <CircularProgressBase
                 {...ring}
-                value={Math.min(1, laps) * 100}
-                activeStrokeColor={laps > 0 ? firstLapColor : board.track}
+                initialValue={share * 100}
+                value={share * 100}
+                activeStrokeColor={laps > 0 ? color : board.track}
                 inActiveStrokeColor={board.track}
             />
             {laps > 1 && (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Counter, type CounterDialog } from './Counter';
@@ -46,6 +46,10 @@ function PhoneLayout({ date, onOpen }: LayoutProps): ReactElement {
     const today = useAppSelector(selectToday);
     const [countHiddenOn, setCountHiddenOn] = useState<DateKey | null>(null);
     const ringSize = Math.max(140, Math.min(200, width - 168, height - insets.top - insets.bottom - PHONE_CHROME));
+    const followScroll = ({ contentOffset, layoutMeasurement }: NativeScrollEvent): void => {
+        // Under another screen, a browser reports the list as unscrolled and of no height.
+        if (layoutMeasurement.height > 0) setCountHiddenOn(contentOffset.y > WEEK_STRIP_HEIGHT + ringSize * 0.3 ? today : null);
+    };
     return (
         <View style={[styles.navy, { paddingTop: insets.top }]}>
             <DayHeader date={date} showsCount={countHiddenOn === today} />
@@ -53,9 +57,7 @@ function PhoneLayout({ date, onOpen }: LayoutProps): ReactElement {
             <ScrollView
                 key={today}
                 scrollEventThrottle={32}
-                onScroll={({ nativeEvent }) =>
-                    setCountHiddenOn(nativeEvent.contentOffset.y > WEEK_STRIP_HEIGHT + ringSize * 0.3 ? today : null)
-                }
+                onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
                 testID="today-scroll"
                 contentContainerStyle={styles.grow}
             >

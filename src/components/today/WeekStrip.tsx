@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { firstLap } from './ringLaps';
 import { addDays, datesIn, dayOfMonth } from '../../domain/dates';
 import type { DateKey } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -41,12 +42,7 @@ function DayRing({ date }: { date: DateKey }): ReactElement {
             </AppText>
             <View style={styles.ring}>
                 <Svg width={RING_SIZE} height={RING_SIZE} style={StyleSheet.absoluteFill}>
-                    <Arc
-                        size={RING_SIZE}
-                        thickness={4}
-                        share={Math.min(1, swings / goal)}
-                        color={isMet ? board.green : board.amber}
-                    />
+                    <Arc size={RING_SIZE} thickness={4} {...firstLap(swings / goal)} />
                 </Svg>
                 {isRest ? (
                     <Icon name={KIND_ICONS.rest} size={16} color={board.dim} />

@@ -7,7 +7,7 @@ export const shell = defineStrings(
         restCleared: 'Rest day cleared, since you practiced',
         milestone: '{{threshold}} swings reached',
         notFound: { title: 'Page not found', message: 'This link leads nowhere in Hitofuri.', action: 'Go to Today' },
-        crash: { title: 'Something went wrong', message: 'Your saved records are safe.' },
+        crash: { title: 'Something went wrong', message: 'Your saved records are safe.', recover: 'If it keeps happening' },
         elsewhere: { title: 'Your log is open in another tab', message: 'Keep using that tab, or close it to carry on here.' },
         damaged: {
             title: 'Your log could not be opened',
@@ -27,7 +27,7 @@ export const shell = defineStrings(
         restCleared: '練習を記録したので、休養日を解除しました',
         milestone: '累計{{threshold}}回達成',
         notFound: { title: 'ページが見つかりません', message: 'このリンクは開けません。', action: '今日の画面へ' },
-        crash: { title: '問題が発生しました', message: '保存済みの記録は無事です。' },
+        crash: { title: '問題が発生しました', message: '保存済みの記録は無事です。', recover: '何度も起きる場合' },
         elsewhere: { title: '別のタブで記録を開いています', message: 'そのタブを使うか、閉じてこちらで続けてください。' },
         damaged: {
             title: '記録を開けませんでした',

@@ -83,8 +83,7 @@ describe('Compare', () => {
     test('takes a custom range from the calendar', async () => {
         await openCompare();
         for (const id of ['period-custom', 'baseline-end']) await press(id);
-        fireEvent(screen.UNSAFE_getByProps({ mode: 'single', visible: true }), 'confirm', { date: new Date(2026, 11, 7) });
-        await settle();
+        await press('day-2026-12-07');
         expectRow('swings', '1,200', '600', '+600+100%');
         expect(screen.queryByText(/A has/)).toBeNull();
     });

@@ -25,7 +25,7 @@ interface DateBoxProps {
 
 /** Opens a calendar that offers today and earlier. */
 export function DateBox({ label, value, onChange, invalid, ref, testID = 'date-field' }: DateBoxProps): ReactElement {
-    const { t, date, language } = useWording();
+    const { t, date } = useWording();
     const { control } = useFieldStyles();
     const today = useAppSelector(selectToday);
     const [isOpen, setOpen] = useState(false);

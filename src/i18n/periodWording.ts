@@ -42,7 +42,7 @@ function rangeText(period: Period, wording: Wording): string {
 
 export interface PeriodCaption {
     name: string;
-    /** What the name leaves out, and the period's length. */
+    /** What the name leaves out. */
     detail: string;
 }
 
@@ -51,7 +51,7 @@ export function periodCaption(period: Period, kind: PeriodKind, wording: Wording
     const { start, end } = period;
     const length = t('progress.days', { count: dayCount(period) });
     if (kind === 'custom') return { name: rangeText(period, wording), detail: length };
-    if (kind !== 'week') return { name: date(start, kind), detail: `${shortRange(period, wording)} · ${length}` };
+    if (kind !== 'week') return { name: date(start, kind), detail: shortRange(period, wording) };
     const years = new Set([date(start, 'year'), date(end, 'year')]);
     return { name: shortRange(period, wording), detail: `${[...years].join('/')} · ${length}` };
 }

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
+import { drill } from './practice';
 import { addDays } from '../../src/domain/dates';
 
-export const TEE = { id: 'tee', name: 'Tee work', unit: 'balls', archived: false };
-export const STRETCH = { id: 'stretch', name: 'Stretching', unit: 'minutes', archived: true };
+export const TEE = drill('tee', 'Tee work');
+export const STRETCH = { ...drill('stretch', 'Stretching', 'minutes'), archived: true };
 
 /** Four months that cross a new year and a leap day. */
 export const FIRST_DAY = '2023-12-01';

@@ -10,7 +10,7 @@ import { usePalette } from '../../styles';
 import { AppText, Panel } from '../common';
 import { ChartFrame, Legend } from '../periods';
 
-const MOST_LABELS = 4;
+const MOST_LABELS = 3;
 /** The lines stop short of the right edge, which leaves the last label room. */
 const LINE_SHARE = 0.94;
 

@@ -3,12 +3,12 @@ import { type GestureResponderEvent, type LayoutChangeEvent, StyleSheet, View } 
 import type { BarChartPropsType, LineChartPropsType } from 'react-native-gifted-charts';
 
 import { scaleFor } from '../../domain/chartScale';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
 import { font, space, usePalette } from '../../styles';
 import { AppText } from '../common';
 
-export const PLOT_HEIGHT = 168;
-
+const PLOT_HEIGHT = { phone: 168, tablet: 280 };
 const HEADROOM = 10;
 const FOOT = 22;
 const DIGIT_WIDTH = 7.5;
@@ -37,6 +37,7 @@ export function ChartFrame({ description, highest, labels, onPoint, children, te
     const { top, ticks } = scaleFor(highest);
     const gutter = Math.ceil(number(top).length * DIGIT_WIDTH) + space.sm;
     const width = frameWidth - gutter;
+    const height = useFormFactor().isTablet ? PLOT_HEIGHT.tablet : PLOT_HEIGHT.phone;
 
     // A hidden tab measures 0, and its chart should still be there when it returns.
     const measure = ({ nativeEvent }: LayoutChangeEvent): void => setFrameWidth(nativeEvent.layout.width || frameWidth);
@@ -44,7 +45,7 @@ export function ChartFrame({ description, highest, labels, onPoint, children, te
 
     const axes: Axes = {
         width,
-        height: PLOT_HEIGHT,
+        height,
         maxValue: top,
         noOfSections: ticks.length - 1,
         yAxisLabelTexts: ticks.map(number),
@@ -63,7 +64,14 @@ export function ChartFrame({ description, highest, labels, onPoint, children, te
     };
 
     return (
-        <View accessible role="img" aria-label={description} onLayout={measure} style={styles.frame} testID={testID}>
+        <View
+            accessible
+            role="img"
+            aria-label={description}
+            onLayout={measure}
+            style={{ height: HEADROOM + height + FOOT }}
+            testID={testID}
+        >
             {width > 0 && (
                 <View style={styles.picture}>
                     {children(axes)}
@@ -94,7 +102,6 @@ export function ChartFrame({ description, highest, labels, onPoint, children, te
 }
 
 const styles = StyleSheet.create({
-    frame: { height: HEADROOM + PLOT_HEIGHT + FOOT },
     picture: { flex: 1, pointerEvents: 'none' },
     label: { position: 'absolute', bottom: 0, width: LABEL_WIDTH },
     touchArea: { position: 'absolute', top: 0, right: 0, bottom: 0 },

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { PeriodSummary } from '../../domain/periodSummary';
 import { useWording } from '../../hooks/useWording';
+import { space } from '../../styles';
 import { FigureStrip } from '../common';
 
 const FIGURES = [
@@ -25,5 +27,19 @@ export function PeriodFigures({ summary, onNavy, testID }: PeriodFiguresProps): 
         value: number(summary[name]),
         testID: `${testID}-${id}`,
     }));
-    return <FigureStrip figures={figures} onNavy={onNavy} />;
+    // In pairs, so that a narrow phone or large text gives two and two, never three and one.
+    return (
+        <View style={styles.pairs}>
+            {[0, 2].map((first) => (
+                <View key={first} style={styles.pair}>
+                    <FigureStrip figures={figures.slice(first, first + 2)} onNavy={onNavy} />
+                </View>
+            ))}
+        </View>
+    );
 }
+
+const styles = StyleSheet.create({
+    pairs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    pair: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,4 +1,4 @@
-export { ChartFrame, PLOT_HEIGHT } from './ChartFrame';
+export { ChartFrame } from './ChartFrame';
 export { Legend, type LegendEntry } from './Legend';
 export { LogSwingsButton } from './LogSwingsButton';
 export { PeriodFigures } from './PeriodFigures';

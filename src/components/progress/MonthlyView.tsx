@@ -11,7 +11,7 @@ import { selectLastDay, selectMonthProgress } from '../../state/progress/selecto
 import { selectToday } from '../../state/runtime/selectors';
 import { space } from '../../styles';
 import { AppText, Icon, ListRow, Pager, Panel, Panes, Quantity, RowGroup } from '../common';
-import { LogSwingsButton, PeriodFigures, PLOT_HEIGHT } from '../periods';
+import { LogSwingsButton, PeriodFigures } from '../periods';
 
 export function MonthlyView(): ReactElement {
     const { t, date } = useWording();
@@ -87,5 +87,5 @@ export function MonthlyView(): ReactElement {
 
 const styles = StyleSheet.create({
     pager: { margin: -10 },
-    blank: { minHeight: PLOT_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: space.md },
+    blank: { alignItems: 'center', paddingVertical: space.lg, gap: space.md },
 });

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { space } from '../../styles';
+import { CONTROL_TEXT_SCALE, space } from '../../styles';
 
 export interface ListRowProps extends AccessibilityProps {
     title: string;
@@ -34,15 +34,17 @@ export function ListRow({
     onPress,
     ...rest
 }: ListRowProps): ReactElement {
+    // Beside a value or a button, larger text would break inside its words.
+    const textScale = trailing || aside ? CONTROL_TEXT_SCALE : undefined;
     const content = (
         <View style={styles.content}>
             {leading}
             <View style={styles.fill}>
-                <AppText variant={subtitle ? 'titleSmall' : 'bodyMedium'} numberOfLines={lines}>
+                <AppText variant={subtitle ? 'titleSmall' : 'bodyMedium'} numberOfLines={lines} maxFontSizeMultiplier={textScale}>
                     {title}
                 </AppText>
                 {subtitle ? (
-                    <AppText variant="bodySmall" tone="muted" numberOfLines={lines}>
+                    <AppText variant="bodySmall" tone="muted" numberOfLines={lines} maxFontSizeMultiplier={textScale}>
                         {subtitle}
                     </AppText>
                 ) : null}

@@ -1,0 +1,59 @@
+import { byId, expect, setClock, test, untilSaved } from '../support/browser';
+import { brokenText, doubleText } from '../support/largeText';
+import { optionsFor, SCENES, stage } from '../support/scenes';
+
+const MAIN_SCENES = ['today-practice', 'settings-top'];
+
+async function submitDialog(page, opener, name, value) {
+    await byId(page, opener).click();
+    await byId(page, `${name}-input`).fill(value);
+    await byId(page, `${name}-save`).click();
+}
+
+for (const look of ['small-en-light', 'small-ja-dark']) {
+    test.describe(`200% text, ${look}`, () => {
+        test.use(optionsFor(look));
+
+        test('4,990 of 5,000 shows whole inside the ring, and every button can be tapped', async ({ page }) => {
+            await setClock(page);
+            await page.goto('/');
+            await submitDialog(page, 'swing-goal', 'goal', '5000');
+            await submitDialog(page, 'add-several', 'several', '4990');
+            const count = byId(page, 'swing-count');
+            await expect(count).toHaveText('4,990');
+            await expect(byId(page, 'swing-goal')).toHaveText('5,000');
+            await untilSaved(page);
+            await page.reload();
+            await expect(count).toHaveText('4,990');
+            await doubleText(page);
+
+            await expect(page.getByRole('heading', { level: 2 }).first()).toHaveCSS('font-size', '32px');
+            expect(await brokenText(page)).toEqual([]);
+            const ring = await count.locator('..').boundingBox();
+            for (const figure of [count, byId(page, 'swing-goal')]) {
+                await expect(figure).toBeInViewport({ ratio: 1 });
+                expect((await figure.boundingBox()).width).toBeLessThan(ring.width * 0.8);
+            }
+
+            // First, because the count takes its place once the page scrolls.
+            await byId(page, 'mark-rest').click({ trial: true });
+            const controls = await page.locator('button, [role=tab], [role=radio]').filter({ visible: true }).all();
+            expect(controls.length).toBeGreaterThan(20);
+            for (const control of controls) {
+                await control.click({ trial: true });
+                const { width, height } = await control.boundingBox();
+                expect(Math.round(Math.min(width, height))).toBeGreaterThanOrEqual(44);
+            }
+            await byId(page, 'add-10').click();
+            await expect(count).toHaveText('5,000');
+        });
+
+        for (const name of MAIN_SCENES) {
+            test(`${name} keeps its words whole and on the screen`, async ({ page }) => {
+                await stage(page, new Map(SCENES).get(name));
+                await doubleText(page);
+                expect(await brokenText(page)).toEqual([]);
+            });
+        }
+    });
+}

@@ -1,0 +1,54 @@
+/**
+ * Scales the page's text as a phone's text size setting would, which a browser has no way to ask for. Each text grows
+ * as far as its own `allowFontScaling` and `maxFontSizeMultiplier` let it. The web build drops both props, so they are
+ * read from React's tree. `fontScale` stays 1, so no layout is told to make room.
+ */
+function scaleText(scale) {
+    const propOf = (element, name) => {
+        const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
+        if (!fiberKey) throw new Error(`No React props for ${element.outerHTML}`);
+        let fiber = element[fiberKey];
+        while (fiber && fiber.memoizedProps?.[name] === undefined) fiber = fiber.return;
+        return fiber?.memoizedProps[name];
+    };
+
+    const texts = [...document.body.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea, select')];
+    for (const text of texts) text.removeAttribute('data-scaled');
+    for (const text of texts) {
+        const limit = propOf(text, 'allowFontScaling') === false ? 1 : propOf(text, 'maxFontSizeMultiplier') || scale;
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        const grown = (length) => (length === 'normal' ? length : `${parseFloat(length) * Math.min(scale, limit)}px`);
+        text.style.setProperty('--size', grown(fontSize));
+        text.style.setProperty('--line', grown(lineHeight));
+    }
+    for (const text of texts) text.setAttribute('data-scaled', '');
+}
+
+/** Sets the text now on the page to 200%. Call it again once other text has appeared. */
+export async function doubleText(page) {
+    await page.addStyleTag({ content: '[data-scaled] { font-size: var(--size) !important; line-height: var(--line) !important }' });
+    await page.evaluate(() => document.fonts.ready);
+    await page.evaluate(scaleText, 2);
+}
+
+/** Visible text that runs past the window's side or its own box, or has a figure or an English word split over two lines. */
+export const brokenText = (page) =>
+    page.evaluate(() => {
+        const flaws = [];
+        const range = document.createRange();
+        const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+        while (texts.nextNode()) {
+            const node = texts.currentNode;
+            const box = node.parentElement.closest('[dir="auto"]');
+            if (!box?.checkVisibility({ opacityProperty: true })) continue;
+            const { left, right } = box.getBoundingClientRect();
+            if ((left < innerWidth && right > innerWidth + 1) || (left < -1 && right > 0)) flaws.push(`${node.data}: off the side`);
+            if (box.scrollWidth > box.clientWidth + 1) flaws.push(`${node.data}: cut short`);
+            for (const { 0: word, index } of node.data.matchAll(/[A-Za-z]+|\d[\d,.]*/g)) {
+                range.setStart(node, index);
+                range.setEnd(node, index + word.length);
+                if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) flaws.push(`${word}: split`);
+            }
+        }
+        return [...new Set(flaws)];
+    });

@@ -22,9 +22,11 @@ export interface StepperFieldProps<Draft extends FieldValues, Values> extends Fo
     testID?: string;
 }
 
+const ONE_WORD_WIDTH = 72;
+
 /** A number that can be stepped or typed. The draft keeps it as text, so nothing typed is rewritten. */
 export function StepperField<Draft extends FieldValues, Values>(props: StepperFieldProps<Draft, Values>): ReactElement {
-    const { control, name, label, min, max, decimal, disabled, children, captionWidth = 0, onSubmit, testID } = props;
+    const { control, name, label, min, max, decimal, disabled, children, captionWidth = ONE_WORD_WIDTH, onSubmit, testID } = props;
     const { t } = useWording();
     const styles = useStyles();
     const palette = usePalette();

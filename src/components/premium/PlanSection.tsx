@@ -8,7 +8,7 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { usePlan } from '../../hooks/usePlan';
 import { useWording } from '../../hooks/useWording';
 import { selectAccount } from '../../state/account/selectors';
-import { space, usePalette } from '../../styles';
+import { CONTROL_TEXT_SCALE, space, usePalette } from '../../styles';
 import { AppButton, AppText, Icon, IconTile, ListRow, RowGroup } from '../common';
 import { resultNotice } from './resultNotice';
 
@@ -62,7 +62,7 @@ export function PlanSection(): ReactElement {
                 title={t('account.title')}
                 leading={<Icon name="account-circle-outline" />}
                 trailing={
-                    <AppText variant="bodySmall" tone="muted" style={styles.account}>
+                    <AppText variant="bodySmall" tone="muted" maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={styles.account}>
                         {t(account ? 'account.signedIn' : 'account.signedOut')}
                     </AppText>
                 }
@@ -77,5 +77,5 @@ export function PlanSection(): ReactElement {
 const styles = StyleSheet.create({
     status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md, padding: 14 },
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-    account: { maxWidth: '40%', textAlign: 'right' },
+    account: { maxWidth: '34%', textAlign: 'right' },
 });

@@ -1,10 +1,8 @@
 import { type Content, html, type Markup } from './markup';
 import { heading } from './parts';
-import type { JournalEntry } from '../domain/records';
+import { type JournalEntry, REFLECTIONS } from '../domain/records';
 import { excerptOf, type Review } from '../domain/review';
 import type { Wording } from '../i18n/wording';
-
-const REFLECTIONS = ['wentWell', 'noticed', 'nextFocus'] as const;
 
 function excerpt(entry: JournalEntry, { t, date }: Wording): Markup {
     const reflections = REFLECTIONS.filter((field) => entry[field] !== '').map(

@@ -3,18 +3,18 @@ import type { PeriodKind } from '../domain/periods';
 import type { PeriodSummary } from '../domain/periodSummary';
 import { figureText, periodCaption } from '../i18n/periodWording';
 import type { Wording } from '../i18n/wording';
+import { MARK_SEAMS } from '../styles/mark';
 import { board } from '../styles/palette';
 
 const FIGURES = ['practiceDays', 'perPracticeDay', 'goalsMet', 'bestDay', 'restDays'] as const;
-const SEAMS = 'M35 31.5A24 24 0 0 1 35 68.5M65 31.5A24 24 0 0 0 65 68.5';
 
 const brandMark = (): Markup =>
     html`<svg class="mark" viewBox="0 0 100 100" fill="none" aria-hidden="true">
         <circle cx="50" cy="50" r="45" stroke="${board.track}" stroke-width="10" />
         <path d="M50 5A45 45 0 1 1 7.2 36.1" stroke="${board.amber}" stroke-width="10" stroke-linecap="round" />
         <circle cx="50" cy="50" r="25" fill="${board.chalk}" />
-        <path d="${SEAMS}" stroke="${board.navy}" stroke-width="1.6" />
-        <path d="${SEAMS}" stroke="${board.navy}" stroke-width="6" stroke-dasharray="1.6 5.2" stroke-dashoffset="-3.4" />
+        <path d="${MARK_SEAMS}" stroke="${board.navy}" stroke-width="1.6" />
+        <path d="${MARK_SEAMS}" stroke="${board.navy}" stroke-width="6" stroke-dasharray="1.6 5.2" stroke-dashoffset="-3.4" />
     </svg>`;
 
 /** The scoreboard at the top of the first page: the period and its totals. */

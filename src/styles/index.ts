@@ -1,3 +1,4 @@
+export { MARK_SEAMS } from './mark';
 export { board, dayPalette, nightPalette, type Palette, type Tint, type TintName } from './palette';
 export { type AppTheme, dayTheme, nightTheme, usePalette } from './theme';
 export { themedStyles } from './themedStyles';

@@ -7,9 +7,8 @@ import { MonthPager } from './MonthPager';
 import { YearGrid } from './YearGrid';
 import { monthOf } from '../../domain/dates';
 import type { DateKey, MonthKey } from '../../domain/records';
-import { useWording } from '../../hooks/useWording';
 import { size, space } from '../../styles';
-import { AppButton, AppDialog } from '../common';
+import { AppDialog } from '../common';
 
 interface DatePickerDialogProps {
     title: string;
@@ -24,7 +23,6 @@ const MOST_WEEKS = 6;
 const HEAD_HEIGHT = size.touch + space.xl;
 
 export function DatePickerDialog({ title, value, latest, onPick, onClose }: DatePickerDialogProps): ReactElement {
-    const { t } = useWording();
     const [month, setMonth] = useState(monthOf(value > latest ? latest : value));
     const [isJumping, setJumping] = useState(false);
     // As tall as the longest month, so that the arrows stay under the thumb.
@@ -40,7 +38,7 @@ export function DatePickerDialog({ title, value, latest, onPick, onClose }: Date
             title={title}
             edgeToEdgeWidth={NARROWEST_CALENDAR}
             onDismiss={onClose}
-            actions={<AppButton grow look="outline" label={t('common.cancel')} onPress={onClose} testID="date-cancel" />}
+            dismissTestID="date-cancel"
             testID="date-picker"
         >
             <View style={{ minHeight }}>

@@ -4,20 +4,23 @@ import Modal from 'react-native-modal';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ButtonRow } from './AppButton';
+import { AppButton, ButtonRow } from './AppButton';
 import { AppText } from './AppText';
 import { NoticeHost } from './NoticeHost';
 import { TapShield } from './TapShield';
 import { useSecondTapGuard } from '../../hooks/secondTap';
 import { useFormFactor } from '../../hooks/useFormFactor';
+import { useWording } from '../../hooks/useWording';
 import { radius, size, space, themedStyles } from '../../styles';
 
 interface AppDialogProps {
     title: string;
-    /** The backdrop, Escape and Android's back button. */
+    /** The Cancel button, the backdrop, Escape and Android's back button. */
     onDismiss(): void;
-    /** Buttons that stay in view while the content scrolls. */
-    actions?: ReactNode;
+    dismissLabel?: string;
+    dismissTestID?: string;
+    /** A button beside Cancel. Both stay in view while the content scrolls. */
+    action?: ReactNode;
     /** Takes the padding from beside the content, and keeps the dialog at least this wide. */
     edgeToEdgeWidth?: number;
     children?: ReactNode;
@@ -28,7 +31,9 @@ const FADE_MS = 120;
 const PADDING = 20;
 
 /** Open for as long as it is rendered. It leaves at once, so no fading backdrop swallows the next tap. */
-export function AppDialog({ title, onDismiss, actions, edgeToEdgeWidth, children, testID }: AppDialogProps): ReactElement {
+export function AppDialog(props: AppDialogProps): ReactElement {
+    const { title, onDismiss, dismissLabel, dismissTestID, action, edgeToEdgeWidth, children, testID } = props;
+    const { t } = useWording();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { width, height } = useFormFactor();
@@ -68,7 +73,16 @@ export function AppDialog({ title, onDismiss, actions, edgeToEdgeWidth, children
                             {children}
                         </ScrollView>
                     ) : null}
-                    {actions ? <ButtonRow>{actions}</ButtonRow> : null}
+                    <ButtonRow>
+                        <AppButton
+                            grow
+                            look="outline"
+                            label={dismissLabel ?? t('common.cancel')}
+                            onPress={onDismiss}
+                            testID={dismissTestID}
+                        />
+                        {action}
+                    </ButtonRow>
                 </View>
             </KeyboardAvoidingView>
             {/* On a phone a modal covers the app's own toast. */}

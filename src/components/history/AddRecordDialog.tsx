@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/store';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useWording } from '../../hooks/useWording';
 import { selectIsRest } from '../../state/log/selectors';
-import { AppButton, AppDialog, IconTile, KIND_ICONS, ListRow, RowGroup } from '../common';
+import { AppDialog, IconTile, KIND_ICONS, ListRow, RowGroup } from '../common';
 
 interface AddRecordDialogProps {
     date: DateKey;
@@ -23,11 +23,7 @@ export function AddRecordDialog({ date, onClose }: AddRecordDialogProps): ReactE
     };
 
     return (
-        <AppDialog
-            title={t('history.day.addTo', { date: wordDate(date, 'medium') })}
-            onDismiss={onClose}
-            actions={<AppButton grow look="outline" label={t('common.cancel')} onPress={onClose} />}
-        >
+        <AppDialog title={t('history.day.addTo', { date: wordDate(date, 'medium') })} onDismiss={onClose}>
             <RowGroup>
                 {RECORD_KINDS.map((kind) => (
                     <ListRow

@@ -8,7 +8,7 @@ import { useWording } from '../../hooks/useWording';
 import { selectLastCalendarMonth } from '../../state/history/selectors';
 import { space } from '../../styles';
 import { KindLegend, MonthGrid, MonthPager, NARROWEST_CALENDAR, YearGrid } from '../calendar';
-import { AppButton, AppDialog, Panel } from '../common';
+import { AppDialog, Panel } from '../common';
 
 interface MonthCalendarProps {
     month: MonthKey;
@@ -36,11 +36,7 @@ export function MonthCalendar({ month, selected, onSelect, onMonthChange }: Mont
             <MonthGrid month={month} selected={selected} onSelect={onSelect} />
             <KindLegend />
             {isJumping && (
-                <AppDialog
-                    title={t('history.calendar.jump')}
-                    onDismiss={stopJumping}
-                    actions={<AppButton grow look="outline" label={t('common.cancel')} onPress={stopJumping} />}
-                >
+                <AppDialog title={t('history.calendar.jump')} onDismiss={stopJumping}>
                     <YearGrid current={month} last={lastMonth} onPick={jump} />
                 </AppDialog>
             )}

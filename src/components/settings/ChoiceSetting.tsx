@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { useWording } from '../../hooks/useWording';
-import { AppButton, AppDialog, type IconName, RadioRow, RowGroup } from '../common';
+import { AppDialog, type IconName, RadioRow, RowGroup } from '../common';
 import { SettingRow } from './SettingRow';
 
 interface ChoiceSettingProps<Choice extends string> {
@@ -22,7 +21,6 @@ export function ChoiceSetting<Choice extends string>({
     onChange,
     ...row
 }: ChoiceSettingProps<Choice>): ReactElement {
-    const { t } = useWording();
     const [isOpen, setOpen] = useState(false);
     const close = (): void => setOpen(false);
     const choose = (choice: Choice): void => {
@@ -33,11 +31,7 @@ export function ChoiceSetting<Choice extends string>({
         <>
             <SettingRow {...row} value={labelOf(value)} onPress={() => setOpen(true)} />
             {isOpen && (
-                <AppDialog
-                    title={row.title}
-                    onDismiss={close}
-                    actions={<AppButton grow look="outline" label={t('common.cancel')} onPress={close} />}
-                >
+                <AppDialog title={row.title} onDismiss={close}>
                     <RowGroup role="radiogroup" aria-label={row.title}>
                         {choices.map((choice) => (
                             <RadioRow

@@ -30,12 +30,7 @@ export function ReminderTimeDialog({ time, onClose }: { time: string; onClose():
         <AppDialog
             title={t('reminders.time')}
             onDismiss={onClose}
-            actions={
-                <>
-                    <AppButton grow look="outline" label={t('common.cancel')} onPress={onClose} />
-                    <AppButton grow label={t('common.save')} onPress={submit} testID="reminder-time-save" />
-                </>
-            }
+            action={<AppButton grow label={t('common.save')} onPress={submit} testID="reminder-time-save" />}
         >
             <View style={styles.pickers}>
                 <View style={styles.half}>

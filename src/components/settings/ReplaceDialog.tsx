@@ -36,12 +36,8 @@ export function ReplaceDialog({ backup, onAccept, onDecline }: ReplaceDialogProp
             title={t('backup.replace.title')}
             onDismiss={onDecline}
             testID="replace-prompt"
-            actions={
-                <>
-                    <AppButton grow look="outline" label={t('common.cancel')} onPress={onDecline} testID="confirm-decline" />
-                    <AppButton grow look="danger" label={t('backup.replace.accept')} onPress={onAccept} testID="confirm-accept" />
-                </>
-            }
+            dismissTestID="confirm-decline"
+            action={<AppButton grow look="danger" label={t('backup.replace.accept')} onPress={onAccept} testID="confirm-accept" />}
         >
             <AppText tone="muted">{t('backup.replace.message', { date: date(backup.exportedOn, 'withYear') })}</AppText>
             {rows.some(({ isFewer }) => isFewer) && (

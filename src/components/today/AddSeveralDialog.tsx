@@ -46,12 +46,7 @@ export function AddSeveralDialog({ date: shownDate, onClose }: AddSeveralDialogP
         <AppDialog
             title={t('today.several.title')}
             onDismiss={onClose}
-            actions={
-                <>
-                    <AppButton grow look="outline" label={t('common.cancel')} onPress={onClose} />
-                    <AppButton grow label={t('today.several.add')} onPress={submit} testID="several-save" />
-                </>
-            }
+            action={<AppButton grow label={t('today.several.add')} onPress={submit} testID="several-save" />}
         >
             {toGoal > 0 && (
                 <AppButton

@@ -26,12 +26,7 @@ export function GoalDialog({ onClose }: { onClose(): void }): ReactElement {
         <AppDialog
             title={t('today.goal.title')}
             onDismiss={onClose}
-            actions={
-                <>
-                    <AppButton grow look="outline" label={t('common.cancel')} onPress={onClose} />
-                    <AppButton grow label={t('common.save')} onPress={submit} testID="goal-save" />
-                </>
-            }
+            action={<AppButton grow label={t('common.save')} onPress={submit} testID="goal-save" />}
         >
             <StepperField
                 control={control}

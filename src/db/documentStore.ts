@@ -1,21 +1,13 @@
-import {
-    decodePage,
-    decodeRoot,
-    encodePage,
-    encodeRoot,
-    fromPages,
-    KEY_PREFIX,
-    PAGE_PREFIX,
-    type PageTable,
-    ROOT_KEY,
-    toPages,
-} from './format';
-import type { LogDocument } from '../domain/document';
+import { decodeRoot, encodePage, encodeRoot, KEY_PREFIX, PAGE_PREFIX, type PageTable, ROOT_KEY, toPages } from './format';
+import { type IsFarEnough, readDocument, readMonths } from './pageReader';
+import { type LogDocument, type Months, withOlderMonths } from '../domain/document';
 import type { KeyValueStorage } from '../services/storage';
 
 export interface DocumentStore {
-    /** Rejects, having changed nothing, if the stored document cannot be read whole. */
-    load(): Promise<LogDocument>;
+    /** Reads back as far as asked, or else every month. Rejects, having changed nothing, if any of that cannot be read. */
+    load(isFarEnough?: IsFarEnough): Promise<LogDocument>;
+    /** The months that `load` left unread. Saves may go on meanwhile. It rejects as `load` does. */
+    loadOlder(): Promise<Months>;
     /** All or nothing. Calls must not overlap. */
     save(document: LogDocument): Promise<void>;
     /** The document as last loaded or saved. */
@@ -28,6 +20,11 @@ export function createDocumentStore(storage: KeyValueStorage, blank: LogDocument
     let document = blank;
     let table: PageTable = {};
     let isFreshInstall = false;
+    let keysAtLaunch: string[] = [];
+    // Held for as long as a save may have begun without them.
+    let lateMonths: Months | null = null;
+
+    const saved = (): LogDocument => (lateMonths ? withOlderMonths(document, lateMonths) : document);
 
     const readOne = async (key: string): Promise<string | null> => (await storage.read([key]))[0] ?? null;
 
@@ -48,33 +45,36 @@ export function createDocumentStore(storage: KeyValueStorage, blank: LogDocument
         }
     }
 
-    async function load(): Promise<LogDocument> {
+    async function load(isFarEnough?: IsFarEnough): Promise<LogDocument> {
         const [root, keys] = await Promise.all([readOne(ROOT_KEY), storage.keys()]);
-        const pageKeys = keys.filter((key) => key.startsWith(PAGE_PREFIX));
         if (root === null) {
             if (keys.some((key) => key.startsWith(KEY_PREFIX))) throw new Error('The root is missing');
             isFreshInstall = true;
             return document;
         }
         const pages = decodeRoot(root);
-        const reads = Object.entries(pages).map(async ([name, chunkKeys]): Promise<[string, object]> => [
-            name,
-            decodePage(await storage.read(chunkKeys)),
-        ]);
-        document = fromPages(await Promise.all(reads), blank);
+        document = await readDocument(storage, pages, blank, isFarEnough);
         table = pages;
-        await discardUnused(pageKeys);
+        keysAtLaunch = keys.filter((key) => key.startsWith(PAGE_PREFIX));
         return document;
     }
 
+    async function loadOlder(): Promise<Months> {
+        const months = await readMonths(storage, table, document.unreadMonths);
+        // Only now is the store known to be sound. In a damaged one, a stray page may be the last copy of its month.
+        await discardUnused(keysAtLaunch);
+        return (lateMonths = months);
+    }
+
     async function save(next: LogDocument): Promise<void> {
+        if (next.unreadMonths.some((name) => name in next.months)) throw new Error('A month was changed before it was read');
         // With a root written before any page, pages without a root always mean damage.
         if (isFreshInstall) await writeRoot({});
         isFreshInstall = false;
 
-        const savedPages = toPages(document);
+        const savedPages = toPages(saved());
         const writeId = uniqueId();
-        const nextTable: PageTable = {};
+        const nextTable: PageTable = Object.fromEntries(next.unreadMonths.map((name) => [name, table[name] ?? []]));
         const entries: [string, string][] = [];
         for (const [name, page] of Object.entries(toPages(next))) {
             const keptKeys = page === savedPages[name] ? table[name] : undefined;
@@ -97,6 +97,7 @@ export function createDocumentStore(storage: KeyValueStorage, blank: LogDocument
         const formerKeys = Object.values(table).flat();
         document = next;
         table = nextTable;
+        if (next.unreadMonths.length === 0) lateMonths = null;
         // Not awaited: keys are never reused, and the next tap's save should not wait for housekeeping.
         void discardUnused(formerKeys);
     }
@@ -107,5 +108,5 @@ export function createDocumentStore(storage: KeyValueStorage, blank: LogDocument
         return JSON.stringify(Object.fromEntries(entries));
     }
 
-    return { load, save, dump, saved: () => document };
+    return { load, loadOlder, save, saved, dump };
 }

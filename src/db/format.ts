@@ -9,10 +9,11 @@ export const PAGE_PREFIX = `${KEY_PREFIX}page/`;
 const CHUNK_LENGTH = 300_000;
 // iOS writes a value as an atomic file of its own only past 1,024 characters.
 const ROOT_MIN_LENGTH = 1100;
-const MONTH_NAME = /^\d{4}-\d\d$/;
 
 /** Each page's name, and the keys whose values join into its JSON. */
 export type PageTable = Record<string, string[]>;
+
+export type NamedPage<Page = object> = [name: string, page: Page];
 
 export class NewerStoreError extends Error {}
 
@@ -27,19 +28,25 @@ export function decodeRoot(text: string): PageTable {
 }
 
 /** A page is one month of records, or one of the undated parts. */
-export function toPages({ months, ...undated }: LogDocument): Record<string, object> {
+export function toPages({ months, unreadMonths, ...undated }: LogDocument): Record<string, object> {
     return { ...undated, ...months };
 }
+
+export const isMonthName = (name: string): boolean => /^\d{4}-\d\d$/.test(name);
 
 const isWholeDay = (day: DayLog): boolean =>
     [day.swingEntries, day.drillEntries, day.journalEntries, day.games].every(Array.isArray);
 
-/** Checks the outline alone: checking every record would add a second to the launch at ten years. */
-export function fromPages(pages: [name: string, page: object][], blank: LogDocument): LogDocument {
-    const months = Object.fromEntries(pages.filter(([name]) => MONTH_NAME.test(name))) as Record<string, MonthPage>;
-    const stored: LogDocument = { ...blank, ...Object.fromEntries(pages.filter(([name]) => name in blank)), months };
-    const hasWholeDays = Object.values(months).every((page) => Object.values(page).every(isWholeDay));
-    if (!hasWholeDays || ![stored.drills, stored.practiceSets].every(Array.isArray)) throw new Error('A page has the wrong shape');
+/** Checks the outline alone: checking every record would take a second at ten years. */
+export function toMonth(page: object): MonthPage {
+    if (!Object.values(page).every(isWholeDay)) throw new Error('A month has the wrong shape');
+    return page as MonthPage;
+}
+
+/** The document less its months. */
+export function fromUndatedPages(pages: NamedPage[], blank: LogDocument): LogDocument {
+    const stored: LogDocument = { ...blank, ...Object.fromEntries(pages.filter(([name]) => name in blank)) };
+    if (![stored.drills, stored.practiceSets].every(Array.isArray)) throw new Error('A page has the wrong shape');
     // A setting that the store lacks, such as one added by a later release, takes its default.
     return {
         ...stored,

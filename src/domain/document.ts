@@ -39,10 +39,18 @@ export interface Installation {
 /** Everything the app stores. A change replaces one day of one month, so the rest keep their identity. */
 export interface LogDocument {
     months: Months;
+    /** Stored months that a launch has yet to read. A save leaves them as they are. */
+    unreadMonths: MonthKey[];
     drills: Drill[];
     practiceSets: PracticeSet[];
     settings: Settings;
     installation: Installation;
+}
+
+export function withOlderMonths(document: LogDocument, months: Months): LogDocument {
+    return document.unreadMonths.length === 0
+        ? document
+        : { ...document, months: { ...document.months, ...months }, unreadMonths: [] };
 }
 
 export function blankDay(date: DateKey): DayLog {
@@ -52,6 +60,7 @@ export function blankDay(date: DateKey): DayLog {
 export function blankDocument(language: Language = 'en'): LogDocument {
     return {
         months: {},
+        unreadMonths: [],
         drills: [],
         practiceSets: [],
         settings: {

@@ -5,6 +5,7 @@ import { buildSample, SAMPLES } from '../../dev/samples';
 import { ignoreSecondTap, useShieldedSpot } from '../../src/hooks/secondTap';
 import { logOf } from '../support/documents';
 import { launch, press, resumeAt, settle, TABLET, type } from '../support/launch';
+import { holdPage } from '../support/memoryStorage';
 import { createTestServices } from '../support/services';
 
 const count = () => screen.getByTestId('swing-count');
@@ -147,6 +148,22 @@ test('with five years of records, twenty fast taps each show at once and survive
     await settle();
     await app.relaunch();
     expect(count()).toHaveTextContent('200');
+});
+
+test('Today takes taps while old months are being read, and other screens wait for the whole log', async () => {
+    const services = createTestServices();
+    const release = holdPage(services.storage, '2020-01');
+    const log = logOf({ '2020-01-01': { swings: 500 }, '2026-12-01': { swings: 100 }, '2027-01-07': { swings: 40 } });
+    await launch({ services, log });
+    await press('add-20');
+    expect(count()).toHaveTextContent('60');
+
+    await press('tab-settings');
+    expect(screen.queryByTestId('export-json')).toBeNull();
+    release();
+    await settle();
+    await pressEach('tab-progress', 'progress-all-time');
+    expect(screen.getByTestId('all-time-total')).toHaveTextContent('660');
 });
 
 test('a damaged log shows recovery, hands over the raw data, and opens once it reads again', async () => {

@@ -33,3 +33,12 @@ export function createMemoryStorage(initial = {}) {
     };
     return storage;
 }
+
+/** Makes reads of one page wait until the returned function is called. */
+export function holdPage(storage, name) {
+    const { read } = storage;
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    storage.read = (keys) => (keys.some((key) => key.includes(`/${name}/`)) ? released.then(() => read(keys)) : read(keys));
+    return release;
+}

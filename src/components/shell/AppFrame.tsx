@@ -30,7 +30,7 @@ function Announcer(): null {
     return null;
 }
 
-/** Holds the screens back until the log is open. */
+/** Holds the screens back until Today can be drawn. */
 function LogGate({ children }: { children: ReactNode }): ReactNode {
     const status = useAppSelector(selectLogStatus);
     const isReady = useBundledFonts() && status !== 'opening';
@@ -38,7 +38,7 @@ function LogGate({ children }: { children: ReactNode }): ReactNode {
         if (isReady) hideSplash();
     }, [isReady]);
     if (!isReady) return null;
-    return status === 'open' ? children : <RecoveryScreen status={status} />;
+    return status === 'partial' || status === 'open' ? children : <RecoveryScreen status={status} />;
 }
 
 /** What surrounds every screen: theme, language, dialogs and toasts. */

@@ -3,7 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { firstLap } from './ringLaps';
-import { addDays, datesIn, dayOfMonth } from '../../domain/dates';
+import { datesIn, dayOfMonth } from '../../domain/dates';
+import { recentDays } from '../../domain/recentDays';
 import type { DateKey } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useDayProgress } from '../../hooks/useDayProgress';
@@ -60,7 +61,7 @@ export function WeekStrip(): ReactElement {
     const today = useAppSelector(selectToday);
     return (
         <View role="radiogroup" style={styles.strip}>
-            {datesIn({ start: addDays(today, -6), end: today }).map((date) => (
+            {datesIn(recentDays(today)).map((date) => (
                 <DayRing key={date} date={date} />
             ))}
         </View>

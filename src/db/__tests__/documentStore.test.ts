@@ -20,6 +20,13 @@ const NEW = {
 const storeOn = (storage) => createDocumentStore(storage, blankDocument(), randomUUID);
 const pageKey = (storage, name) => [...storage.values.keys()].find((key) => key.includes(`/${name}/`));
 
+/** Reads the two newest months first, then the rest. */
+async function launchOn(storage) {
+    const store = storeOn(storage);
+    await store.load(() => true);
+    await store.loadOlder();
+}
+
 async function openWith(document) {
     const storage = createMemoryStorage();
     const store = storeOn(storage);
@@ -77,7 +84,7 @@ test('a save writes only the changed pages, and the root last', async () => {
 test('a launch sweeps orphaned pages and nothing else', async () => {
     const { storage } = await openWith(OLD);
     storage.values.set('hitofuri/page/2027-01/orphan/0', '{}').set('another-library', 'kept');
-    await storeOn(storage).load();
+    await launchOn(storage);
     const inUse = Object.values(decodeRoot(storage.values.get(ROOT_KEY))).flat();
     expect([...storage.values.keys()].sort()).toEqual(['another-library', ROOT_KEY, ...inUse].sort());
 });
@@ -115,6 +122,8 @@ test('pages are cut under 1 MB and never inside a surrogate pair', () => {
 test.each([
     ['a missing page', (storage) => storage.values.delete(pageKey(storage, '2026-12')), Error],
     ['a truncated page', (storage) => storage.values.set(pageKey(storage, '2026-12'), '{"2026-12-01":'), SyntaxError],
+    ['a missing old month', (storage) => storage.values.delete(pageKey(storage, '2026-11')), Error],
+    ['a truncated old month', (storage) => storage.values.set(pageKey(storage, '2026-11'), '{"2026-11-30":'), SyntaxError],
     ['a page that is no object', (storage) => storage.values.set(pageKey(storage, 'settings'), 'null'), Error],
     ['a day without its lists', (storage) => storage.values.set(pageKey(storage, '2026-12'), '{"2026-12-01":{}}'), Error],
     ['drills that are no list', (storage) => storage.values.set(pageKey(storage, 'drills'), '{}'), Error],
@@ -126,7 +135,8 @@ test.each([
 ])('%s is not a fresh install, and nothing is touched', async (_damage, damage, error) => {
     const { storage } = await openWith(OLD);
     damage(storage);
+    storage.values.set('hitofuri/page/2027-01/orphan/0', '{}');
     const before = new Map(storage.values);
-    await expect(storeOn(storage).load()).rejects.toThrow(error);
+    await expect(launchOn(storage)).rejects.toThrow(error);
     expect(storage.values).toEqual(before);
 });

@@ -90,6 +90,7 @@ export function assembleLog(file: BackupFile): PortableLog {
     checkDrillUses(file);
     return {
         months: monthsOf(file),
+        unreadMonths: [],
         drills: file.drills,
         practiceSets: [...file.practiceSets].sort((a, b) => a.order - b.order),
         settings,

@@ -1,7 +1,7 @@
 import { freeze, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
-import { documentLoaded, documentReplaced, saveAbandoned } from './actions';
-import { blankDocument, type LogDocument } from '../../domain/document';
+import { documentLoaded, documentReplaced, olderMonthsLoaded, saveAbandoned } from './actions';
+import { blankDocument, type LogDocument, withOlderMonths } from '../../domain/document';
 import { drillsReducer } from '../drills/slice';
 import { practiceReducer } from '../practice/slice';
 import { preferencesReducer } from '../preferences/slice';
@@ -13,9 +13,14 @@ const AREA_REDUCERS = [practiceReducer, recordsReducer, drillsReducer, setsReduc
 
 const swapsDocument = isAnyOf(documentLoaded, documentReplaced, saveAbandoned);
 
+/** Immer does not descend into a frozen object; otherwise the first tap would freeze every record. */
+function withFrozenMonths(log: LogDocument): LogDocument {
+    for (const page of Object.values(log.months)) freeze(page);
+    return log;
+}
+
 export function logReducer(log: LogDocument = blankDocument(), action: UnknownAction): LogDocument {
-    if (!swapsDocument(action)) return AREA_REDUCERS.reduce((next, reducer) => reducer(next, action), log);
-    // Immer does not descend into a frozen object; otherwise the first tap would freeze every record.
-    for (const page of Object.values(action.payload.months)) freeze(page);
-    return action.payload;
+    if (swapsDocument(action)) return withFrozenMonths(action.payload);
+    if (olderMonthsLoaded.match(action)) return withFrozenMonths(withOlderMonths(log, action.payload));
+    return AREA_REDUCERS.reduce((next, reducer) => reducer(next, action), log);
 }

@@ -1,12 +1,16 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { NewerStoreError } from '../../db/format';
-import type { LogDocument } from '../../domain/document';
-import { selectIsLogOpen, selectToday } from '../runtime/selectors';
+import { allTimeSwings } from '../../domain/days';
+import { type LogDocument, withOlderMonths } from '../../domain/document';
+import { thresholdCrossed } from '../../domain/milestones';
+import { endsLookBack } from '../../domain/recentDays';
+import { selectIsLogOpen, selectIsLogPartial, selectToday } from '../runtime/selectors';
 import { announced, logStatusChanged } from '../runtime/slice';
 import { resumeApp } from '../runtime/thunks';
 import type { AppThunk, SavingThunk } from '../types';
-import { changeSaved, documentLoaded, documentReplaced } from './actions';
+import { changeSaved, documentLoaded, documentReplaced, olderMonthsLoaded } from './actions';
+import { selectMonths } from './selectors';
 
 function applyAndSave(actions: UnknownAction[]): SavingThunk {
     return async (dispatch, getState, { queueSave }) => {
@@ -28,7 +32,17 @@ export function commit(...actions: UnknownAction[]): SavingThunk {
 
 /** For housekeeping, whose failure the player need not hear of. */
 export function commitQuietly(...actions: UnknownAction[]): SavingThunk {
-    return async (dispatch, getState) => selectIsLogOpen(getState()) && dispatch(applyAndSave(actions));
+    return async (dispatch, getState) =>
+        (selectIsLogOpen(getState()) || selectIsLogPartial(getState())) && dispatch(applyAndSave(actions));
+}
+
+/** A total needs every month, so a milestone passed while some are unread is announced once they are in. */
+export function announceMilestoneSince(before: LogDocument): AppThunk {
+    return (dispatch, getState) => {
+        if (before.unreadMonths.length > 0) return;
+        const threshold = thresholdCrossed(allTimeSwings(before.months), allTimeSwings(selectMonths(getState())));
+        if (threshold) dispatch(announced({ kind: 'milestone', threshold }));
+    };
 }
 
 const markOpen = (): AppThunk => (dispatch) => {
@@ -36,12 +50,19 @@ const markOpen = (): AppThunk => (dispatch) => {
     dispatch(resumeApp());
 };
 
+/** Today opens, and saves, as soon as the months that it shows are read. */
 export function openLog(): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { services, documentStore }) => {
+    return async (dispatch, getState, { services, documentStore }) => {
         dispatch(logStatusChanged('opening'));
         try {
             await services.storage.claim(() => dispatch(logStatusChanged('elsewhere')));
-            dispatch(documentLoaded(await documentStore.load()));
+            const recent = await documentStore.load((month) => endsLookBack(month, selectToday(getState())));
+            dispatch(documentLoaded(recent));
+            dispatch(logStatusChanged('partial'));
+
+            const older = await documentStore.loadOlder();
+            dispatch(olderMonthsLoaded(older));
+            dispatch(announceMilestoneSince(withOlderMonths(recent, older)));
             dispatch(markOpen());
         } catch (error) {
             dispatch(logStatusChanged(error instanceof NewerStoreError ? 'newer' : 'damaged'));

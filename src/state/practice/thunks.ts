@@ -1,11 +1,9 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { allTimeSwings } from '../../domain/days';
-import { thresholdCrossed } from '../../domain/milestones';
 import type { DateKey, DrillEntry, SwingEntry } from '../../domain/records';
 import { type Addition, entryCounts } from '../../domain/swings';
-import { selectIsRest, selectMonths } from '../log/selectors';
-import { commit } from '../log/thunks';
+import { selectIsRest, selectLog } from '../log/selectors';
+import { announceMilestoneSince, commit } from '../log/thunks';
 import { recordDeleted } from '../records/slice';
 import { selectLoggingDate } from '../runtime/selectors';
 import { announced } from '../runtime/slice';
@@ -49,8 +47,7 @@ export function commitToDay(date: DateKey, ...actions: UnknownAction[]): SavingT
         const saving = dispatch(commit(...actions));
         const after = getState();
         if (selectIsRest(before, date) && !selectIsRest(after, date)) dispatch(announced({ kind: 'restCleared' }));
-        const threshold = thresholdCrossed(allTimeSwings(selectMonths(before)), allTimeSwings(selectMonths(after)));
-        if (threshold) dispatch(announced({ kind: 'milestone', threshold }));
+        dispatch(announceMilestoneSince(selectLog(before)));
         return saving;
     };
 }

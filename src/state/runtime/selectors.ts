@@ -7,6 +7,8 @@ export const selectLogStatus = (state: RootState): LogStatus => state.runtime.lo
 
 export const selectIsLogOpen = (state: RootState): boolean => state.runtime.logStatus === 'open';
 
+export const selectIsLogPartial = (state: RootState): boolean => state.runtime.logStatus === 'partial';
+
 export const selectToday = (state: RootState): DateKey => state.runtime.today;
 
 /** The day that the Today screen shows and logs to. */

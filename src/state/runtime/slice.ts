@@ -3,7 +3,8 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { toDateKey } from '../../domain/dates';
 import type { DateKey } from '../../domain/records';
 
-export type LogStatus = 'opening' | 'open' | 'elsewhere' | 'damaged' | 'newer';
+/** A `partial` log has the months that Today needs, while the older ones are being read. */
+export type LogStatus = 'opening' | 'partial' | 'open' | 'elsewhere' | 'damaged' | 'newer';
 
 /** Something to tell the player, whichever screen is showing. */
 export type Announcement = { kind: 'saveFailed' } | { kind: 'restCleared' } | { kind: 'milestone'; threshold: number };

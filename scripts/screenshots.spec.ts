@@ -6,7 +6,7 @@ for (const look of REQUESTED_LOOKS ?? COVERING_LOOKS) {
         test.use(optionsFor(look));
         for (const [name, scene] of SCENES) {
             test(name, async ({ page }) => {
-                await stage(page, scene);
+                await stage(page, scene, look);
                 await page.screenshot({ path: `screenshots/${name}.${look}.png` });
             });
         }

@@ -1,4 +1,4 @@
-import { dayOfMonth, monthOf } from './dates';
+import { DAY_MS, dayOfMonth, monthOf } from './dates';
 import { allTimeSwings, daysNewestFirst, daysOf, hasRecord, pagesOf, swingsInMonth, swingsOn } from './days';
 import type { LogDocument, MonthPage, Months } from './document';
 import { type DrillTotal, drillTotals, tallyDrills } from './drillTotals';
@@ -18,8 +18,6 @@ export interface AllTime {
     daysInARow: DaysInARow;
     drills: DrillTotal[];
 }
-
-const DAY_MS = 86_400_000;
 
 /** Read as UTC, where every day is the same length. */
 const dayNumber = (date: DateKey): number => Date.parse(date) / DAY_MS;

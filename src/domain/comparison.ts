@@ -35,16 +35,16 @@ export function comparePeriods(log: LogDocument, periods: Pair<Period>, today: D
     return { subject, baseline, drills };
 }
 
-/** Both periods from a common start. The shorter one's totals stop where it ends. */
+/** Both periods from a common start. The shorter one reaches its total at the step nearest its end. */
 export function runningTotals({ subject, baseline }: Pair<PeriodSummary>): RunningTotals {
     const longest = Math.max(subject.calendarDays, baseline.calendarDays);
     const steps = Math.min(longest, MOST_STEPS);
     const days = Array.from({ length: steps + 1 }, (_, step) => Math.round((step * longest) / steps));
-    const totalsOf = ({ period, calendarDays, swingDays }: PeriodSummary): number[] =>
-        days.slice(0, days.findIndex((day) => day >= calendarDays) + 1).map((day) => {
-            const firstUncounted = addDays(period.start, day);
-            return swingsOver(swingDays.filter(({ date }) => date < firstUncounted));
-        });
+    const totalsOf = ({ period, calendarDays, swingDays, swings }: PeriodSummary): number[] => {
+        const lastStep = Math.max(1, Math.round((calendarDays * steps) / longest));
+        const totalBefore = (firstUncounted: DateKey): number => swingsOver(swingDays.filter(({ date }) => date < firstUncounted));
+        return [...days.slice(0, lastStep).map((day) => totalBefore(addDays(period.start, day))), swings];
+    };
     return { days, subject: totalsOf(subject), baseline: totalsOf(baseline) };
 }
 

@@ -8,6 +8,8 @@ export interface Period {
     end: DateKey;
 }
 
+export const DAY_MS = 86_400_000;
+
 const DATE_KEY = 'YYYY-MM-DD';
 const LATE_NIGHT_END_HOUR = 4;
 
@@ -26,6 +28,13 @@ export const dayOfMonth = (date: DateKey): number => Number(date.slice(8));
 export const addDays = (date: DateKey, days: number): DateKey => dayjs(date).add(days, 'day').format(DATE_KEY);
 
 export const addMonths = (month: MonthKey, months: number): MonthKey => dayjs(`${month}-01`).add(months, 'month').format('YYYY-MM');
+
+export const januaryOf = (key: DateKey | MonthKey): MonthKey => `${key.slice(0, 4)}-01`;
+
+export const isSameYear = (a: DateKey, b: DateKey): boolean => januaryOf(a) === januaryOf(b);
+
+export const monthsOfYear = (month: MonthKey): MonthKey[] =>
+    Array.from({ length: 12 }, (_, offset) => addMonths(januaryOf(month), offset));
 
 export const daysBetween = (earlier: DateKey, later: DateKey): number => Math.round(dayjs(later).diff(earlier, 'day', true));
 

@@ -2,7 +2,7 @@ import { daysOf, pagesOf } from './days';
 import type { LogDocument, MonthPage, Months } from './document';
 import { memoByIdentity } from './memo';
 import type { Drill, DrillEntry, DrillUnit } from './records';
-import { foldText } from './typedText';
+import { foldText, searchForm } from './typedText';
 
 export type DrillsById = ReadonlyMap<string, Drill>;
 
@@ -48,12 +48,6 @@ export function findNamesake<Named extends DrillName>(drills: readonly Named[], 
     const folded = foldText(name);
     return drills.find((drill) => drill.unit === unit && foldText(drill.name) === folded);
 }
-
-const KANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
-
-// A Japanese keyboard gives hiragana until the word is converted, and most drill names are katakana.
-const searchForm = (text: string): string =>
-    foldText(text).replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KANA_OFFSET));
 
 export const matchesSearch = (name: string, query: string): boolean => searchForm(name).includes(searchForm(query));
 

@@ -1,3 +1,5 @@
+import { DAY_MS } from './dates';
+
 export interface Entitlement {
     premium: boolean;
     expiresAt: string | null;
@@ -17,7 +19,6 @@ export interface Account {
 
 export const FREE_PLAN: Entitlement = { premium: false, expiresAt: null, productId: '', appUserId: '' };
 
-const DAY_MS = 86_400_000;
 export const LEASE_MS = 7 * DAY_MS;
 
 /** In epoch milliseconds. */

@@ -1,9 +1,9 @@
-import { addMonths, isDateKey, monthOf } from './dates';
-import { dayAt, daysNewestFirst, daysOf, findRecord, hasRecord, holdsKind, type RecordList, swingsOn } from './days';
+import { isDateKey } from './dates';
+import { dayAt, daysOf, findRecord, holdsKind, type RecordList, swingsOn } from './days';
 import type { DayLog, MonthPage, Months } from './document';
 import { type NumberedGame, numberGames } from './gameList';
 import { memoByIdentity } from './memo';
-import { type DateKey, type DrillEntry, type JournalEntry, type MonthKey, RECORD_KINDS, type RecordKind } from './records';
+import { type DateKey, type DrillEntry, type JournalEntry, RECORD_KINDS, type RecordKind } from './records';
 
 /** One line of History. A day has at most one of swings and one of rest, so their id is the date. */
 export type HistoryRecord = { id: string; date: DateKey } & (
@@ -49,6 +49,13 @@ export function findHistoryRecord(months: Months, kind: RecordKind, id: string):
     return day && recordsOn(day).find((record) => record.kind === kind && record.id === id);
 }
 
+/** In a list that runs newest first: the record itself or, once it is deleted or filtered out, one from about its day. */
+export function nearestRecord(records: readonly HistoryRecord[], wanted: HistoryRecord | undefined): HistoryRecord | undefined {
+    if (!wanted) return records[0];
+    const itself = records.find((record) => keyOfRecord(record) === keyOfRecord(wanted));
+    return itself ?? records.find(({ date }) => date <= wanted.date) ?? records.at(-1);
+}
+
 export const countRecordsIn = (page: MonthPage, kind: RecordKind): number =>
     daysOf(page)
         .flatMap(recordsOn)
@@ -57,17 +64,3 @@ export const countRecordsIn = (page: MonthPage, kind: RecordKind): number =>
 export const kindsIn = memoByIdentity((page: MonthPage): readonly RecordKind[] =>
     RECORD_KINDS.filter((kind) => daysOf(page).some((day) => holdsKind(day, kind)))
 );
-
-/** This month, or a later one if a backup from another time zone brought records dated in it. */
-export function lastCalendarMonth(months: Months, today: DateKey): MonthKey {
-    for (const day of daysNewestFirst(months)) {
-        if (day.date <= today) break;
-        if (hasRecord(day)) return monthOf(day.date);
-    }
-    return monthOf(today);
-}
-
-export const januaryOf = (key: DateKey | MonthKey): MonthKey => `${key.slice(0, 4)}-01`;
-
-export const monthsOfYear = (month: MonthKey): MonthKey[] =>
-    Array.from({ length: 12 }, (_, offset) => addMonths(januaryOf(month), offset));

@@ -3,7 +3,7 @@ import type { LogDocument, MonthPage } from './document';
 import { type HistoryRecord, recordsOn } from './history';
 import { memoByIdentity } from './memo';
 import { type JournalEntry, type RecordKind, REFLECTIONS } from './records';
-import { foldText } from './typedText';
+import { searchForm } from './typedText';
 
 export interface HistoryFilter {
     kind: RecordKind | 'all';
@@ -15,7 +15,7 @@ export const NO_FILTER: HistoryFilter = { kind: 'all', query: '' };
 
 const SENTENCE_BREAK = /[.!?]\s+|[。！？\n]/;
 
-const wordsOf = (query: string): string[] => foldText(query).split(/\s+/).filter(Boolean);
+const wordsOf = (query: string): string[] => searchForm(query).split(/\s+/).filter(Boolean);
 
 const recordsNewestFirst = memoByIdentity((page: MonthPage) => [...daysOf(page)].reverse().flatMap(recordsOn));
 
@@ -25,7 +25,9 @@ function writtenText(record: HistoryRecord): string {
 }
 
 /** In step with `recordsNewestFirst`. Drill names are not here: renaming a drill leaves its pages as they were. */
-const foldedTextsIn = memoByIdentity((page: MonthPage) => recordsNewestFirst(page).map((record) => foldText(writtenText(record))));
+const foldedTextsIn = memoByIdentity((page: MonthPage) =>
+    recordsNewestFirst(page).map((record) => searchForm(writtenText(record)))
+);
 
 /** The newest `limit` records that pass the filter. Months older than the last of them are never read. */
 export function searchHistory(
@@ -35,7 +37,7 @@ export function searchHistory(
 ): HistoryRecord[] {
     const words = wordsOf(query);
     const holdsWords = (folded = ''): boolean => words.every((word) => folded.includes(word));
-    const namedDrills = new Set(drills.filter(({ name }) => holdsWords(foldText(name))).map(({ id }) => id));
+    const namedDrills = new Set(drills.filter(({ name }) => holdsWords(searchForm(name))).map(({ id }) => id));
 
     function matchesIn(page: MonthPage): readonly HistoryRecord[] {
         if (words.length === 0) return recordsNewestFirst(page);
@@ -55,9 +57,9 @@ export function searchHistory(
 
 /** The sentence that made an entry match, where its note alone does not show why. */
 export function matchingSentence(entry: JournalEntry, query: string): string | undefined {
-    const unseen = wordsOf(query).find((word) => !foldText(entry.note).includes(word));
+    const unseen = wordsOf(query).find((word) => !searchForm(entry.note).includes(word));
     if (unseen === undefined) return undefined;
     return REFLECTIONS.flatMap((field) => entry[field].split(SENTENCE_BREAK)).find((sentence) =>
-        foldText(sentence).includes(unseen)
+        searchForm(sentence).includes(unseen)
     );
 }

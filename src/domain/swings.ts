@@ -9,7 +9,6 @@ export interface Addition {
 }
 
 export const TAP_COUNTS = [10, 20] as const;
-export type TapCount = (typeof TAP_COUNTS)[number];
 
 export const swingTotal = (entries: readonly SwingEntry[]): number =>
     Math.max(

@@ -1,22 +1,65 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { ignoreSecondTap } from './secondTap';
+import { formFactorOf } from './useFormFactor';
 
 export interface Notice {
     text: string;
     detail?: string;
     kind?: 'success' | 'info' | 'error' | 'milestone';
     action?: { label: string; onPress(): void };
+    /** It outlasts a "saved" notice, a closing dialog or an opening form that follows it at once. */
+    isNews?: boolean;
 }
 
 const BRIEF_MS = 3000;
 const TIME_TO_ACT_MS = 7000;
+const TIME_TO_READ_MS = 1500;
 
-export function showNotice(notice: Notice): void {
+let news: { notice: Notice; shownAt: number } | null = null;
+
+const unreadNews = (): Notice | null => (news && Date.now() - news.shownAt < TIME_TO_READ_MS ? news.notice : null);
+
+/** One toast shows at a time, so a notice carries the news that it replaces. After an error, that news no longer holds. */
+function withUnreadNews(notice: Notice): Notice {
+    const replaced = unreadNews();
+    if (!replaced || replaced.text === notice.text || notice.kind === 'error') return notice;
+    const detail = [notice.detail, replaced.text, replaced.detail].filter(Boolean).join('\n');
+    return { kind: replaced.kind, ...notice, detail };
+}
+
+function present(notice: Notice): void {
+    // An error stays at the top, where no keyboard can cover it.
+    const isInCorner = formFactorOf(Dimensions.get('window')).isTablet && notice.kind !== 'error';
+    Toast.show({
+        type: 'notice',
+        props: notice,
+        position: isInCorner ? 'bottom' : 'top',
+        visibilityTime: notice.action || notice.detail ? TIME_TO_ACT_MS : BRIEF_MS,
+    });
+}
+
+export function showNotice(asked: Notice): void {
+    const notice = withUnreadNews(asked);
+    news = notice.isNews ? { notice, shownAt: Date.now() } : null;
     if (notice.action) ignoreSecondTap();
-    Toast.show({ type: 'notice', props: notice, visibilityTime: notice.action || notice.detail ? TIME_TO_ACT_MS : BRIEF_MS });
+    present(notice);
     AccessibilityInfo.announceForAccessibility([notice.text, notice.detail].filter(Boolean).join('. '));
 }
 
-export const hideNotice = (): void => Toast.hide();
+/** A dialog that closes takes its toast with it. */
+export function repeatUnreadNews(): void {
+    const notice = unreadNews();
+    if (notice) present(notice);
+}
+
+export function hideNotice(): void {
+    news = null;
+    Toast.hide();
+}
+
+/** The last form's "saved" would cover the next form's first field. */
+export function hideOldNotice(): void {
+    if (!unreadNews()) hideNotice();
+}

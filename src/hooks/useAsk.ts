@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 export interface Question {
     title: string;
-    message?: string;
+    message: string;
     acceptLabel: string;
     declineLabel?: string;
     destructive?: boolean;

@@ -3,7 +3,6 @@ import { useStore } from 'react-redux';
 
 import { showNotice } from './notices';
 import { useAppDispatch, useAppSelector } from './store';
-import { noticeFor } from './useAnnouncements';
 import { useServices } from './useServices';
 import { openSetLog } from './useSetActions';
 import { useWording } from './useWording';
@@ -11,9 +10,8 @@ import type { PracticeSet } from '../domain/records';
 import { isEmptyRun, usualRun } from '../domain/sets';
 import { describePractice } from '../i18n/practiceWording';
 import { selectDrillsById } from '../state/drills/selectors';
-import { takeBackPractice } from '../state/practice/thunks';
-import { selectAnnouncement, selectToday } from '../state/runtime/selectors';
-import { logSet, type RunToLog } from '../state/sets/thunks';
+import { selectToday } from '../state/runtime/selectors';
+import { logSet, type RunToLog, takeBackSet } from '../state/sets/thunks';
 import type { RootState } from '../state/types';
 
 /** Logs a run of the set, and offers to take exactly that back. Resolves false if it could not be saved. */
@@ -25,21 +23,16 @@ export function useLogSet(set: PracticeSet): (run: RunToLog) => Promise<boolean>
     const { t } = wording;
 
     return async (run) => {
-        const oldNews = selectAnnouncement(store.getState());
         const receipt = await dispatch(logSet(set, run));
         if (!receipt) return false;
 
-        // One toast shows at a time, so this one carries any milestone or cleared rest mark that it replaces.
-        const news = selectAnnouncement(store.getState());
-        const replaced = news && news !== oldNews ? noticeFor(news, wording) : null;
         const practice = describePractice(wording, run.swings ?? 0, receipt.drillEntryIds.length);
         const isToday = receipt.date === selectToday(store.getState());
         device.haptic('success');
         showNotice({
-            kind: replaced?.kind,
             text: t(isToday ? 'sets.logged' : 'sets.loggedOn', { name: set.name, date: wording.date(receipt.date, 'short') }),
-            detail: replaced ? `${practice}\n${replaced.text}` : practice,
-            action: { label: t('common.undo'), onPress: () => dispatch(takeBackPractice(receipt)) },
+            detail: practice,
+            action: { label: t('common.undo'), onPress: () => dispatch(takeBackSet(set, run, receipt)) },
         });
         return true;
     };

@@ -31,7 +31,11 @@ export function usePeriodChoice<Name extends string>(firstOffsets: Record<Name, 
     const [ranges, setRanges] = useState<Record<Name, Period> | null>(null);
 
     const presets = useMemo(() => {
-        const periodAt = (offset: number): Period => cutAt(calendarPeriod(unit, today, offset), lastDay);
+        const periodAt = (offset: number): Period => {
+            const period = calendarPeriod(unit, today, offset);
+            // A period after today is on offer only for as long as it holds a record.
+            return cutAt(period.start > lastDay ? calendarPeriod(unit, lastDay) : period, lastDay);
+        };
         const entries = Object.entries<number>(offsets).map(([name, offset]) => [name, periodAt(offset)]);
         return Object.fromEntries(entries) as Record<Name, Period>;
     }, [unit, offsets, today, lastDay]);

@@ -1,12 +1,9 @@
 import { router, useNavigation } from 'expo-router';
 
-import { showNotice } from './notices';
 import { useAppDispatch } from './store';
-import { useAskToDelete } from './useAskToDelete';
-import { useWording } from './useWording';
+import { useDeleteRecord } from './useDeleteRecord';
 import { type HistoryRecord, isWholeDayKind } from '../domain/history';
 import type { DateKey, RecordKind } from '../domain/records';
-import { deleteHistoryRecord } from '../state/history/thunks';
 import { markRest } from '../state/practice/thunks';
 import { dateChosen } from '../state/runtime/slice';
 
@@ -14,7 +11,7 @@ export interface RecordActions {
     add(kind: RecordKind, date: DateKey): void;
     edit(record: HistoryRecord): void;
     /** Asks first. Settles once the player has declined, or the delete has been saved or taken back. */
-    remove(record: HistoryRecord): Promise<void>;
+    remove(record: HistoryRecord): Promise<boolean>;
 }
 
 const EDITORS = { drill: '/drill-entry', journal: '/journal', game: '/game' } as const;
@@ -22,9 +19,8 @@ const EDITORS = { drill: '/drill-entry', journal: '/journal', game: '/game' } as
 export const openRecord = ({ kind, id }: HistoryRecord): void => router.navigate({ pathname: '/record', params: { kind, id } });
 
 export function useRecordActions(): RecordActions {
-    const { t, date: wordDate } = useWording();
     const dispatch = useAppDispatch();
-    const askToDelete = useAskToDelete();
+    const remove = useDeleteRecord();
     const navigation = useNavigation();
 
     function openCounter(date: DateKey): void {
@@ -44,12 +40,6 @@ export function useRecordActions(): RecordActions {
             if (isWholeDayKind(kind)) openCounter(date);
             else router.navigate({ pathname: EDITORS[kind], params: { id } });
         },
-        async remove(record) {
-            const question = {
-                title: t(`history.delete.${record.kind}.title`),
-                message: t(`history.delete.${record.kind}.message`, { date: wordDate(record.date, 'withYear') }),
-            };
-            if (await askToDelete(question, deleteHistoryRecord(record))) showNotice({ text: t('history.deleted') });
-        },
+        remove,
     };
 }

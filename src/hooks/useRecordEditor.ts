@@ -4,13 +4,11 @@ import type { z } from 'zod';
 
 import { showNotice } from './notices';
 import { useAppDispatch, useAppSelector } from './store';
-import { useAskToDelete } from './useAskToDelete';
+import { useDeleteRecord } from './useDeleteRecord';
 import { type EditorForm, useEditorForm } from './useEditorForm';
 import type { RecordRoute } from './useRecordRoute';
-import { useWording } from './useWording';
 import type { RecordIn, RecordList } from '../domain/days';
 import type { DateKey } from '../domain/records';
-import { deleteRecord } from '../state/records/thunks';
 import { selectToday } from '../state/runtime/selectors';
 import type { SavingThunk } from '../state/types';
 
@@ -35,9 +33,8 @@ export function useRecordEditor<List extends RecordList, Draft extends DatedDraf
     { list, date, record: before }: RecordRoute<List>,
     { schemaFor, defaultValues, saveWith, savedNotice }: RecordEditorOptions<List, Draft, Values>
 ): RecordEditor<Draft, Values> {
-    const { t, date: wordDate } = useWording();
     const dispatch = useAppDispatch();
-    const askToDelete = useAskToDelete();
+    const deleteRecord = useDeleteRecord();
     const today = useAppSelector(selectToday);
     // A record made in another time zone may be dated after today, and may keep that date.
     const latestDate = before && date > today ? date : today;
@@ -59,10 +56,7 @@ export function useRecordEditor<List extends RecordList, Draft extends DatedDraf
     }, [date, latestDate, trigger]);
 
     async function remove(id: string): Promise<void> {
-        const kind: (typeof KINDS)[RecordList] = KINDS[list];
-        const title = t(`history.delete.${kind}.title`);
-        const message = t(`history.delete.${kind}.message`, { date: wordDate(date, 'withYear') });
-        if (await askToDelete({ title, message }, deleteRecord({ list, date, id }))) form.leave();
+        if (await deleteRecord({ kind: KINDS[list], date, id })) form.leave();
     }
 
     return { ...form, remove: before && (() => remove(before.id)) };

@@ -1,5 +1,5 @@
 import type { Wording } from './wording';
-import { januaryOf } from '../domain/history';
+import { isSameYear, toDateKey } from '../domain/dates';
 import type { DateKey, DrillEntry, DrillUnit } from '../domain/records';
 
 /** Last time 50 balls · Jan 6 */
@@ -10,8 +10,14 @@ export function describeUse(
     today: DateKey
 ): string {
     if (!lastEntry) return t('drills.neverLogged', { unit: t(`drills.units.${unit}`) });
-    const style = januaryOf(lastEntry.date) === januaryOf(today) ? 'short' : 'withYear';
+    const style = isSameYear(lastEntry.date, today) ? 'short' : 'withYear';
     return t('drills.lastTime', { amount: amount(lastEntry.amount, unit), date: date(lastEntry.date, style) });
+}
+
+/** The time alone, unless the record was filled in on another day. */
+export function loggedMoment(createdAt: string, recordDate: DateKey, { date, time }: Wording): string {
+    const loggedOn = toDateKey(new Date(createdAt));
+    return loggedOn === recordDate ? time(createdAt) : `${date(loggedOn, 'short')} ${time(createdAt)}`;
 }
 
 export function practiceParts({ t }: Wording, swings: number, drillCount: number): string[] {

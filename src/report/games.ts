@@ -1,9 +1,9 @@
 import { type Content, html, type Markup } from './markup';
 import { heading } from './parts';
-import { battingAverage, battingLine, type GamesSummary, outcomeOf } from '../domain/batting';
+import { battingAverage, type GamesSummary, outcomeOf } from '../domain/batting';
 import type { Game } from '../domain/records';
 import type { Review } from '../domain/review';
-import { opponentName, scoreLine } from '../i18n/gameWording';
+import { battingInWords, opponentName, scoreLine } from '../i18n/gameWording';
 import { NO_FIGURE } from '../i18n/periodWording';
 import type { Wording } from '../i18n/wording';
 
@@ -23,7 +23,10 @@ function statLine(name: string, { played, outcomes, batting }: GamesSummary, { t
 export function gamesByType(review: Review, wording: Wording): Content {
     const { t } = wording;
     if (review.summary.games.played === 0) return null;
-    const titles = [...STATS.map((stat) => t(`baseball.stat.${stat}`)), ...RESULTS.map((result) => t(`report.result.${result}`))];
+    const titles = [
+        ...STATS.map((stat) => t(`baseball.stat.${stat}`)),
+        ...RESULTS.map((result) => t(`games.resultShort.${result}`)),
+    ];
     return html`<section class="whole">
         ${heading(t('report.gamesByType'))}
         <table>
@@ -47,13 +50,12 @@ export function gamesByType(review: Review, wording: Wording): Content {
 function resultLine(game: Game, wording: Wording): Markup {
     const { t, date } = wording;
     const outcome = outcomeOf(game);
-    const { plateAppearances, hits, atBats } = battingLine(game.plateAppearances);
     return html`<tr>
         <td class="start">${date(game.date, 'withYear')}</td>
         <td class="text">${opponentName(wording, game)}</td>
         <td class="start">${t(`baseball.gameType.${game.type}`)}</td>
         <td class="start"><b class="outcome ${outcome}">${t(`baseball.outcomeShort.${outcome}`)}</b>${scoreLine(game)}</td>
-        <td>${plateAppearances > 0 ? t('baseball.hitsForAtBats', { hits, atBats }) : NO_FIGURE}</td>
+        <td>${battingInWords(wording, game) ?? NO_FIGURE}</td>
     </tr>`;
 }
 

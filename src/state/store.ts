@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { type Action, configureStore, createListenerMiddleware, type Store, type UnsubscribeListener } from '@reduxjs/toolkit';
 
 import { createDocumentStore } from '../db/documentStore';
 import { createSaveQueue } from '../db/saveQueue';
@@ -15,7 +15,9 @@ import { runtimeReducer } from './runtime/slice';
 import { reportEvents } from './telemetry/listener';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type AddListener = (action: Action<'listenerMiddleware/add'>) => UnsubscribeListener;
+
+export type AppStore = { dispatch: AddListener & AppDispatch } & Store<RootState>;
 
 export function createAppStore(services: Services): AppStore {
     const blank = blankDocument(services.device.language());

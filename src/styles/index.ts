@@ -1,5 +1,5 @@
 export { MARK_SEAMS } from './mark';
-export { board, dayPalette, nightPalette, type Palette, type Tint, type TintName } from './palette';
+export { board, dayPalette, nightPalette, type Palette, type TintName } from './palette';
 export { type AppTheme, dayTheme, nightTheme, usePalette } from './theme';
 export { themedStyles } from './themedStyles';
 export { CONTROL_TEXT_SCALE, font, radius, size, space } from './tokens';

@@ -36,7 +36,7 @@ const fonts = Object.fromEntries(
     ])
 ) as Typescale;
 
-// Every MD3 role is set: one left out shows as lavender in the date and time pickers.
+// Every MD3 role is set: one left out shows as Paper's lavender.
 function buildTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
     const { card, tint } = palette;
     const colors: MD3Theme['colors'] = {

@@ -12,6 +12,7 @@ export const size = {
     formWidth: 600,
     dialogWidth: 420,
     tabletSide: 600,
+    twoPanes: 720,
 } as const;
 
 /** How far text may grow inside a control whose size is fixed. Running text is not capped. */

@@ -97,7 +97,7 @@ test('signing out and deleting both ask first, and leave Premium alone', async (
     for (const way of ['sign-out', 'delete-account']) {
         await press('open-account');
         await press(way);
-        expect(screen.getByText(/Your records stay on this device. A subscription is not cancelled/)).toBeOnTheScreen();
+        expect(screen.getByText(/Your records stay on this device. A subscription is not canceled/)).toBeOnTheScreen();
         await press('confirm-accept');
         await settle(1000);
         expect(screen.getByText('Not signed in')).toBeVisible();

@@ -134,6 +134,18 @@ describe('the list', () => {
         await pressAll('delete-record', 'confirm-accept');
         expect(listedKinds()).toEqual(['swings', 'drill', 'game', 'rest', 'game']);
     });
+
+    test('on a tablet, a delete moves on to a record nearby and not to the newest', async () => {
+        const day = (noticed) => ({ journals: [{ noticed }] });
+        await openHistory({
+            size: TABLET,
+            days: { '2027-01-06': day('Newest'), '2026-05-02': day('Middle'), '2026-05-01': day('Oldest') },
+        });
+        await press('history-list');
+        await press(screen.getAllByTestId('record-journal')[1]);
+        await pressAll('delete-record', 'confirm-accept');
+        expect(screen.getByText('Oldest')).toBeVisible();
+    });
 });
 
 describe('a record', () => {

@@ -93,7 +93,7 @@ test("dismissing the store's password prompt is not blamed on the connection", a
 });
 
 test.each([
-    ['terms', 'Renewing and cancelling'],
+    ['terms', 'Renewing and canceling'],
     ['privacy', 'Your account'],
 ])('the %s page opens inside the app and leads back', async (page, heading) => {
     const app = await openPaywall();

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { launch, press, resumeAt, settle, type } from '../support/launch';
+import { launch, press, pressEach, resumeAt, settle, type } from '../support/launch';
 import { drill, DRILLS, entriesIn, practiceLog, setsOf } from '../support/practice';
 import { readDocument } from '../support/services';
 
@@ -33,7 +33,7 @@ describe('Log from set', () => {
         });
         await press('today-set');
         expect(screen.getByText('Last time 45 balls')).toBeVisible();
-        expect(screen.getByText('Ring: 40 → 140')).toBeVisible();
+        expect(screen.getByText('Total: 40 → 140')).toBeVisible();
         await press(screen.getByLabelText('Increase Tee work amount'));
         await press(all('run-tick')[2]);
         expect(screen.getByTestId('log-set')).toHaveTextContent('Log 100 swings and 1 drill');
@@ -48,12 +48,14 @@ describe('Log from set', () => {
         const app = await launch({ url: '/sets/log?id=set-1', log: practiceLog() });
         for (const tick of all('run-tick')) await press(tick);
         await press('log-set');
-        expect(screen.getByText('Tick at least one row to log.')).toBeVisible();
+        expect(screen.getByText('Select at least one row to log.')).toBeVisible();
         expect(app.pathname()).toBe('/sets/log');
     });
 
     test('a failed write keeps the form and logs none of the set', async () => {
-        const app = await launch({ url: '/sets/log?id=set-1&date=2027-01-03', log: withSwings() });
+        const app = await launch({ log: withSwings() });
+        await press('week-2027-01-03');
+        await press(all('today-set')[0]);
         await type(all('run-amount')[1], '65');
         app.services.storage.isFull = true;
         await press('log-set');
@@ -128,6 +130,24 @@ describe('one tap on Today', () => {
         await press('quick-log-set');
         expect(screen.getByTestId('notice')).toHaveTextContent(news);
         expect(screen.getByTestId('notice-action')).toHaveTextContent('Undo');
+    });
+
+    test("Undo brings back the rest mark and the set's old defaults", async () => {
+        const app = await launch({ log: withSwings({ [TODAY]: { rest: true } }) });
+        await press('today-set');
+        await type(all('run-amount')[0], '300');
+        await pressEach('make-default', 'log-set');
+        expect((await stored(app)).practiceSets[0].swings).toBe(300);
+        await press('notice-action');
+        expect((await stored(app)).practiceSets[0].swings).toBe(100);
+        expect(screen.getByTestId('mark-rest')).toBeChecked();
+    });
+
+    test('Undo leaves the rest mark off once other swings have followed', async () => {
+        await launch({ log: withSwings({ [TODAY]: { rest: true } }) });
+        await pressEach('quick-log-set', 'add-10', 'notice-action');
+        expect(count()).toHaveTextContent('10');
+        expect(screen.getByTestId('mark-rest')).not.toBeChecked();
     });
 
     test('an archived drill is left out, and starts unticked in the form', async () => {

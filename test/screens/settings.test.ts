@@ -76,6 +76,8 @@ test('a refused permission leaves the toggle off and leads to system settings', 
     expect(services.device.openSystemSettings).toHaveBeenCalledTimes(1);
 
     services.reminders.isAllowed = true;
+    await resumeAt('2027-01-07T19:01:00');
+    expect(screen.queryByTestId('reminder-advice')).toBeNull();
     await press('reminder-toggle');
     expect(toggle()).toBeChecked();
     expect(screen.queryByTestId('reminder-advice')).toBeNull();

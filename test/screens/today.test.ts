@@ -4,17 +4,13 @@ import { AccessibilityInfo } from 'react-native';
 import { buildSample, SAMPLES } from '../../dev/samples';
 import { ignoreSecondTap, useShieldedSpot } from '../../src/hooks/secondTap';
 import { logOf } from '../support/documents';
-import { launch, press, resumeAt, settle, TABLET, type } from '../support/launch';
+import { launch, press, pressEach, resumeAt, settle, TABLET, type } from '../support/launch';
 import { holdPage } from '../support/memoryStorage';
 import { createTestServices } from '../support/services';
 
 const count = () => screen.getByTestId('swing-count');
 const goal = () => screen.getByTestId('swing-goal');
 const undo = () => screen.getByTestId('undo');
-
-async function pressEach(...ids) {
-    for (const id of ids) await press(id);
-}
 
 test('acceptance 1, logging swings: +10, +10 and +20 show 40 of 100, also after a restart', async () => {
     const app = await launch();
@@ -148,6 +144,40 @@ test('with five years of records, twenty fast taps each show at once and survive
     await settle();
     await app.relaunch();
     expect(count()).toHaveTextContent('200');
+});
+
+test("a past day's goal cannot be edited, and a late entry says when it was made", async () => {
+    await launch();
+    await pressEach('week-2027-01-04', 'add-20');
+    expect(screen.queryByLabelText(/goal.*Change/)).toBeNull();
+    expect(screen.getByText(/last \+20 at Jan 7 7:00 PM/)).toBeOnTheScreen();
+    await press('back-to-today');
+    expect(screen.getByLabelText(/goal.*Change/)).toBeOnTheScreen();
+});
+
+test('"Log to yesterday" lasts through a break, but not until the evening', async () => {
+    await launch({ now: '2027-01-07T00:30:00' });
+    await press('log-to-yesterday');
+    await resumeAt('2027-01-07T04:30:00');
+    expect(screen.getByTestId('today-date')).toHaveTextContent(/Jan 6/);
+    await resumeAt('2027-01-07T17:00:00');
+    expect(screen.getByTestId('today-date')).toHaveTextContent(/Jan 7/);
+});
+
+test('a day opened from History brings its own week', async () => {
+    await launch({ url: '/record?kind=swings&id=2026-12-20', log: logOf({ '2026-12-20': { swings: 30 } }) });
+    await press('edit-record');
+    expect(screen.getByTestId('week-2026-12-20')).toBeChecked();
+    await press('week-2026-12-24');
+    expect(screen.getAllByRole('radio').map(({ props }) => props.testID.slice(-2))).toEqual([
+        '18',
+        '19',
+        '20',
+        '21',
+        '22',
+        '23',
+        '24',
+    ]);
 });
 
 test('Today takes taps while old months are being read, and other screens wait for the whole log', async () => {

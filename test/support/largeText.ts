@@ -1,7 +1,7 @@
 /**
  * Scales the page's text as a phone's text size setting would, which a browser has no way to ask for. Each text grows
  * as far as its own `allowFontScaling` and `maxFontSizeMultiplier` let it. The web build drops both props, so they are
- * read from React's tree. `fontScale` stays 1, so no layout is told to make room.
+ * read from React's tree.
  */
 function scaleText(scale) {
     const propOf = (element, name) => {
@@ -24,11 +24,23 @@ function scaleText(scale) {
     for (const text of texts) text.setAttribute('data-scaled', '');
 }
 
+/** Tells layouts that text is at 200%, as a phone does. In a browser `fontScale` is a constant, so the served script is changed. */
+export const reportDoubledText = (page) =>
+    page.route('**/index-*.js', async (route) => {
+        const script = await (await route.fetch()).text();
+        if (!script.includes('fontScale:1,')) throw new Error('The script has no fontScale to change');
+        await route.fulfill({ contentType: 'text/javascript', body: script.replaceAll('fontScale:1,', 'fontScale:2,') });
+    });
+
 /** Sets the text now on the page to 200%. Call it again once other text has appeared. */
 export async function doubleText(page) {
     await page.addStyleTag({ content: '[data-scaled] { font-size: var(--size) !important; line-height: var(--line) !important }' });
     await page.evaluate(() => document.fonts.ready);
-    await page.evaluate(scaleText, 2);
+    // A list answers taller rows by laying out again, and may mount others.
+    for (let pass = 0; pass < 2; pass++) {
+        await page.evaluate(scaleText, 2);
+        await page.waitForTimeout(150);
+    }
 }
 
 /** Visible text that runs past the window's side or its own box, or has a figure or an English word split over two lines. */

@@ -10,6 +10,16 @@ export const TABLET = { width: 1180, height: 820 };
 /** Lets saves, effects and short animations finish. */
 export const settle = (milliseconds = 200) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
+function setSize(size) {
+    const metrics = { scale: 2, fontScale: 1, ...size };
+    Dimensions.set({ window: metrics, screen: metrics });
+}
+
+export async function resize(size) {
+    act(() => setSize(size));
+    await settle();
+}
+
 /** Starts the whole app under fake timers. Pass the returned `services` again to relaunch on the same device. */
 export async function launch({
     url = '/',
@@ -19,8 +29,7 @@ export async function launch({
     services = createTestServices(),
 } = {}) {
     jest.useFakeTimers({ now: new Date(now) });
-    const metrics = { scale: 2, fontScale: 1, ...size };
-    Dimensions.set({ window: metrics, screen: metrics });
+    setSize(size);
     AppState.addEventListener.mockClear();
     if (log) await writeDocument(services.storage, log);
     const app = renderRouter('./app', { initialUrl: url, wrapper: createProviders(services) });
@@ -38,6 +47,10 @@ export async function launch({
 export async function press(target) {
     fireEvent.press(typeof target === 'string' ? screen.getByTestId(target) : target);
     await settle();
+}
+
+export async function pressEach(...ids) {
+    for (const id of ids) await press(id);
 }
 
 export async function type(target, text) {

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 
 import { byId, setClock } from './browser';
+import { doubleText, reportDoubledText } from './largeText';
 
 const FOLDER = resolve('test/scenes');
 const load = createRequire(`${FOLDER}/`);
@@ -32,7 +33,9 @@ export function optionsFor(look) {
     return { viewport: SIZES[size], locale: language === 'ja' ? 'ja-JP' : 'en-US', colorScheme };
 }
 
-export async function stage(page, { url, now, taps = [], steps }) {
+export async function stage(page, { url, now, taps = [], steps }, look = '') {
+    const hasLargeText = look.endsWith('-200');
+    if (hasLargeText) await reportDoubledText(page);
     await setClock(page, now);
     await page.goto(url);
     await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
@@ -41,4 +44,5 @@ export async function stage(page, { url, now, taps = [], steps }) {
     await page.mouse.move(0, 0);
     await page.evaluate(() => document.fonts.ready);
     await page.waitForTimeout(LONGEST_MOTION_MS);
+    if (hasLargeText) await doubleText(page);
 }

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, type CalendarProps, type DateData, LocaleConfig } from 'react-native-calendars';
 
 import { DayCell } from './DayCell';
-import { datesIn, monthPeriod } from '../../domain/dates';
-import { monthsOfYear } from '../../domain/history';
+import { datesIn, monthPeriod, monthsOfYear } from '../../domain/dates';
 import type { DateKey, MonthKey } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
 import { size, space } from '../../styles';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DottedCell } from './DottedCell';
-import { addMonths } from '../../domain/dates';
-import { januaryOf, kindsIn, monthsOfYear } from '../../domain/history';
+import { addMonths, januaryOf, monthsOfYear } from '../../domain/dates';
+import { kindsIn } from '../../domain/history';
 import type { MonthKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme } from 'react-native-paper';
@@ -8,6 +8,7 @@ import { AppButton, ButtonRow } from './AppButton';
 import { AppText } from './AppText';
 import { NoticeHost } from './NoticeHost';
 import { TapShield } from './TapShield';
+import { repeatUnreadNews } from '../../hooks/notices';
 import { useSecondTapGuard } from '../../hooks/secondTap';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
@@ -23,7 +24,7 @@ interface AppDialogProps {
     action?: ReactNode;
     /** Takes the padding from beside the content, and keeps the dialog at least this wide. */
     edgeToEdgeWidth?: number;
-    children?: ReactNode;
+    children: ReactNode;
     testID?: string;
 }
 
@@ -40,6 +41,7 @@ export function AppDialog(props: AppDialogProps): ReactElement {
     // Paper's scale is 0 when motion is reduced, and the library reads a duration of 0 as its default.
     const fadeMs = Math.max(1, FADE_MS * useTheme().animation.scale);
     useSecondTapGuard();
+    useEffect(() => repeatUnreadNews, []);
     return (
         <Modal
             isVisible
@@ -64,15 +66,13 @@ export function AppDialog(props: AppDialogProps): ReactElement {
                     <AppText variant="titleLarge" role="heading">
                         {title}
                     </AppText>
-                    {children ? (
-                        <ScrollView
-                            keyboardShouldPersistTaps="handled"
-                            style={[styles.body, edgeToEdgeWidth !== undefined && styles.edgeToEdge]}
-                            contentContainerStyle={styles.content}
-                        >
-                            {children}
-                        </ScrollView>
-                    ) : null}
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        style={[styles.body, edgeToEdgeWidth !== undefined && styles.edgeToEdge]}
+                        contentContainerStyle={styles.content}
+                    >
+                        {children}
+                    </ScrollView>
                     <ButtonRow>
                         <AppButton
                             grow

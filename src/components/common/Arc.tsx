@@ -12,6 +12,11 @@ interface ArcProps {
     color: string;
 }
 
+/** `laps` is swings over the goal. */
+export function firstLap(laps: number): Pick<ArcProps, 'share' | 'color'> {
+    return laps >= 1 ? { share: 1, color: board.green } : { share: laps, color: board.amber };
+}
+
 /** A still ring on its track, for use inside an `Svg`. */
 export function Arc({ size, thickness, share, color }: ArcProps): ReactElement {
     const centre = size / 2;

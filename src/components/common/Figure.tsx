@@ -6,14 +6,14 @@ import { CONTROL_TEXT_SCALE, font } from '../../styles';
 
 type FigureProps = AppTextProps & { size?: number };
 
-const KANA_AND_KANJI = /([\u3040-\u30ff\u4e00-\u9fff]+)/;
+const NEEDS_TEXT_FACE = /([\u3040-\u30ff\u4e00-\u9fff]+|---)/;
 
-/** The scoreboard face has no Japanese, so the words in 5勝3敗 take the text face, a size smaller. */
-function withJapaneseFace(text: string, size: number): ReactNode {
-    if (!KANA_AND_KANJI.test(text)) return text;
-    const face = [styles.japanese, { fontSize: Math.max(12, Math.round(size * 0.6)) }];
-    return text.split(KANA_AND_KANJI).map((run, index) => (
-        <Text key={index} style={KANA_AND_KANJI.test(run) && face}>
+/** The scoreboard face has no Japanese and joins "---" into a dash, so those take the text face, a size smaller. */
+function withTextFace(text: string, size: number): ReactNode {
+    if (!NEEDS_TEXT_FACE.test(text)) return text;
+    const face = [styles.textFace, { fontSize: Math.max(12, Math.round(size * 0.6)) }];
+    return text.split(NEEDS_TEXT_FACE).map((run, index) => (
+        <Text key={index} style={NEEDS_TEXT_FACE.test(run) && face}>
             {run}
         </Text>
     ));
@@ -24,14 +24,13 @@ export function Figure({ size = 24, style, children, ...rest }: FigureProps): Re
     const type = { fontSize: size, lineHeight: Math.round(size * 1.2) };
     return (
         <AppText maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={[styles.face, type, style]} {...rest}>
-            {typeof children === 'string' ? withJapaneseFace(children, size) : children}
+            {typeof children === 'string' ? withTextFace(children, size) : children}
         </AppText>
     );
 }
 
 const styles = StyleSheet.create({
-    // A ligature would join the hyphens of "---" into a dash.
-    face: { fontFamily: font.figure, fontVariant: ['no-common-ligatures'] },
+    face: { fontFamily: font.figure },
     // In a browser, smaller text that inherits the line's height makes the line taller.
-    japanese: { fontFamily: font.bold, lineHeight: Platform.select({ web: 0 }) },
+    textFace: { fontFamily: font.bold, lineHeight: Platform.select({ web: 0 }) },
 });

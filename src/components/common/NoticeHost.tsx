@@ -6,7 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import type { Notice } from '../../hooks/notices';
+import { hideNotice, type Notice } from '../../hooks/notices';
 import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppSelector } from '../../hooks/store';
 import { selectOffersOtherDay } from '../../state/runtime/selectors';
@@ -19,14 +19,14 @@ const KINDS: Record<NonNullable<Notice['kind']>, { icon: IconName; tint: TintNam
     milestone: { icon: 'trophy', tint: 'amber' },
 };
 
-function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactElement {
+function NoticeCard({ position, props: { text, detail, kind = 'success', action } }: ToastConfigParams<Notice>): ReactElement {
     const styles = useStyles();
     const { icon, tint } = KINDS[kind];
     const colors = usePalette().tint[tint];
     const hasDayBanner = useAppSelector(selectOffersOtherDay);
     const act = (): void => {
         ignoreSecondTap();
-        Toast.hide();
+        hideNotice();
         action?.onPress();
     };
     return (
@@ -37,6 +37,7 @@ function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactEl
                 styles.card,
                 { backgroundColor: colors.fill, borderColor: colors.border },
                 action ? hasDayBanner && styles.belowDayBanner : styles.untouchable,
+                position === 'bottom' && styles.inCorner,
             ]}
         >
             <Icon name={icon} color={colors.text} />
@@ -70,12 +71,16 @@ function NoticeCard({ text, detail, kind = 'success', action }: Notice): ReactEl
 }
 
 const CONFIG: ToastConfig = {
-    notice: ({ isVisible, props }: ToastConfigParams<Notice>) => isVisible && <NoticeCard {...props} />,
+    notice: (toast: ToastConfigParams<Notice>) => toast.isVisible && <NoticeCard {...toast} />,
 };
 
-/** Toasts hang just below the header: clear of its buttons, the count and the swing buttons. */
+/** The tab bar, the banner and a floating button. */
+const BOTTOM_CHROME = 190;
+
+/** Toasts hang just below the header, or low in a tablet's second pane: clear of the count and of every docked button. */
 export function NoticeHost(): ReactElement {
-    return <Toast config={CONFIG} type="notice" topOffset={useSafeAreaInsets().top + size.header} />;
+    const { top, bottom } = useSafeAreaInsets();
+    return <Toast config={CONFIG} type="notice" topOffset={top + size.header} bottomOffset={bottom + BOTTOM_CHROME} />;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -90,6 +95,7 @@ const useStyles = themedStyles((palette) => ({
         borderWidth: 1,
         boxShadow: `0 4px 16px ${palette.backdrop}40`,
     },
+    inCorner: { alignSelf: 'flex-end', width: '46%', marginTop: 0, marginRight: space.xl },
     belowDayBanner: { marginTop: size.touch + space.xs },
     action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.md },
     untouchable: { pointerEvents: 'none' },

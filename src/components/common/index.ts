@@ -1,8 +1,7 @@
-export { AdSpace } from './AdSpace';
 export { AppButton, ButtonRow } from './AppButton';
 export { AppDialog } from './AppDialog';
 export { AppText, type Tone } from './AppText';
-export { Arc } from './Arc';
+export { Arc, firstLap } from './Arc';
 export { BlankSlate } from './BlankSlate';
 export { BrandMark } from './BrandMark';
 export { SwitchRow, CheckRow, RadioRow } from './ChoiceRows';

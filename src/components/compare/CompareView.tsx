@@ -6,17 +6,16 @@ import { drillRows, gameRows, practiceRows } from './rows';
 import { RunningTotalChart } from './RunningTotalChart';
 import { SIDES } from '../../domain/comparison';
 import { useAppSelector } from '../../hooks/store';
-import { usePeriodChoice } from '../../hooks/usePeriodChoice';
+import type { PeriodChoice } from '../../hooks/usePeriodChoice';
 import { useWording } from '../../hooks/useWording';
 import { selectComparison } from '../../state/progress/selectors';
 import { space } from '../../styles';
 import { AppText, BlankSlate, IconTile, Panes, RowGroup } from '../common';
 import { LogSwingsButton, PeriodKinds, PeriodPicker } from '../periods';
 
-export function CompareView(): ReactElement {
+export function CompareView({ kind, periods, chooseKind, controlOf }: PeriodChoice<(typeof SIDES)[number]>): ReactElement {
     const wording = useWording();
     const { t } = wording;
-    const { kind, periods, chooseKind, controlOf } = usePeriodChoice({ subject: 0, baseline: -1 });
     const comparison = useAppSelector((state) => selectComparison(state, periods));
     const { subject, baseline } = comparison;
     const hasRecords = subject.hasRecords || baseline.hasRecords;

@@ -6,14 +6,18 @@ import { MonthCalendar } from './MonthCalendar';
 import { MonthGlance } from './MonthGlance';
 import type { DateKey } from '../../domain/records';
 import type { CalendarPosition } from '../../hooks/useCalendarPosition';
+import { useFormFactor } from '../../hooks/useFormFactor';
+import { useWording } from '../../hooks/useWording';
 import { space } from '../../styles';
-import { Panes } from '../common';
+import { AppText, Panes } from '../common';
 
 /** The day's heading and its first record. */
 const DAY_PREVIEW_HEIGHT = 120;
 
 export function CalendarView({ position }: { position: CalendarPosition }): ReactElement {
     const { month, date, showDay, showMonth } = position;
+    const { t } = useWording();
+    const { isTablet } = useFormFactor();
     const scroller = useRef<ScrollView>(null);
     const heights = useRef({ view: 0, calendar: 0 });
 
@@ -27,6 +31,17 @@ export function CalendarView({ position }: { position: CalendarPosition }): Reac
         [showDay]
     );
 
+    // On a phone the month's figures stand in for a day's records, until a day is tapped.
+    const glance = <MonthGlance month={month} />;
+    const withoutDay = (
+        <>
+            {!isTablet && glance}
+            <AppText variant="bodySmall" tone="muted" centered style={isTablet && styles.alone}>
+                {t('history.month.hint')}
+            </AppText>
+        </>
+    );
+
     return (
         <ScrollView
             ref={scroller}
@@ -35,11 +50,14 @@ export function CalendarView({ position }: { position: CalendarPosition }): Reac
         >
             <Panes
                 first={
-                    <View onLayout={({ nativeEvent }) => (heights.current.calendar = nativeEvent.layout.height)}>
-                        <MonthCalendar month={month} selected={date} onSelect={revealDay} onMonthChange={showMonth} />
-                    </View>
+                    <>
+                        <View onLayout={({ nativeEvent }) => (heights.current.calendar = nativeEvent.layout.height)}>
+                            <MonthCalendar month={month} selected={date} onSelect={revealDay} onMonthChange={showMonth} />
+                        </View>
+                        {isTablet && glance}
+                    </>
                 }
-                second={date ? <DayPane date={date} /> : <MonthGlance month={month} />}
+                second={date ? <DayPane date={date} /> : withoutDay}
             />
         </ScrollView>
     );
@@ -47,4 +65,5 @@ export function CalendarView({ position }: { position: CalendarPosition }): Reac
 
 const styles = StyleSheet.create({
     content: { padding: space.lg, paddingTop: space.xs },
+    alone: { paddingTop: space.xl },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { januaryOf } from '../../domain/history';
+import { isSameYear } from '../../domain/dates';
 import type { DateKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
@@ -14,6 +14,6 @@ export function DateHeading({ date, aside }: { date: DateKey; aside?: ReactNode 
     const title =
         date === today
             ? wording.t('common.todayDate', { date: wording.date(date, 'short') })
-            : wording.date(date, januaryOf(date) === januaryOf(today) ? 'long' : 'full');
+            : wording.date(date, isSameYear(date, today) ? 'long' : 'full');
     return <Heading title={title} aside={aside} />;
 }

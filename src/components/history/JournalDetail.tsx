@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hasOpenFocus } from '../../domain/focus';
 import { type JournalEntry, REFLECTIONS } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
 import { space, usePalette } from '../../styles';
@@ -35,7 +36,7 @@ export function JournalDetail({ entry }: { entry: JournalEntry }): ReactElement 
                             <AppText variant="bodyLarge" selectable>
                                 {entry[field]}
                             </AppText>
-                            {field === 'nextFocus' && entry.remindNext && (
+                            {field === 'nextFocus' && hasOpenFocus(entry) && (
                                 <View style={styles.tag}>
                                     <Tag label={t('journal.remindNext')} tint="amber" />
                                 </View>

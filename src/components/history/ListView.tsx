@@ -1,4 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { ListFilters, type ListFiltersProps } from './ListFilters';
 import { NothingListed } from './NothingListed';
 import { RecordPane } from './RecordPane';
 import { RecordRow } from './RecordRow';
-import { type HistoryRecord, keyOfRecord } from '../../domain/history';
+import { type HistoryRecord, nearestRecord } from '../../domain/history';
 import { matchingSentence, NO_FILTER } from '../../domain/historySearch';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useHistorySearch } from '../../hooks/useHistorySearch';
@@ -19,12 +20,15 @@ import { LongList } from '../lists';
 // A browser takes any scroll for a drag, even the one caused by results getting fewer.
 const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-export function ListView(filters: ListFiltersProps): ReactElement {
+export function ListView({ autoFocus, ...filters }: ListFiltersProps): ReactElement {
+    // The list mounts afresh on each return to it, which must not bring the keyboard back.
+    const [owesFocus, setOwesFocus] = useState(autoFocus);
+    useFocusEffect(useCallback(() => () => setOwesFocus(false), []));
+
     const { isTablet } = useFormFactor();
     const { records, applied, showOlder } = useHistorySearch(filters.filter);
-    const [pickedKey, setPickedKey] = useState<string>();
-    const pick = useCallback((record: HistoryRecord) => setPickedKey(keyOfRecord(record)), []);
-    const beside = isTablet ? (records.find((record) => keyOfRecord(record) === pickedKey) ?? records[0]) : undefined;
+    const [picked, pick] = useState<HistoryRecord>();
+    const beside = isTablet ? nearestRecord(records, picked) : undefined;
 
     const renderRecord = useCallback<ListRenderItem<HistoryRecord>>(
         ({ item, index }) => {
@@ -61,7 +65,7 @@ export function ListView(filters: ListFiltersProps): ReactElement {
                     onEndReachedThreshold={2}
                     keyboardShouldPersistTaps="handled"
                     keyboardDismissMode={KEYBOARD_DISMISSAL}
-                    ListHeaderComponent={<ListFilters {...filters} />}
+                    ListHeaderComponent={<ListFilters {...filters} autoFocus={owesFocus} />}
                     ListEmptyComponent={<NothingListed filter={applied} onShowAll={() => filters.onChange(NO_FILTER)} />}
                     contentContainerStyle={styles.content}
                     testID="history-records"

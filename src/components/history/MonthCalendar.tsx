@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { monthOf } from '../../domain/dates';
 import type { DateKey, MonthKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
-import { selectLastCalendarMonth } from '../../state/history/selectors';
+import { selectLastDay } from '../../state/progress/selectors';
 import { space } from '../../styles';
 import { KindLegend, MonthGrid, MonthPager, NARROWEST_CALENDAR, YearGrid } from '../calendar';
 import { AppDialog, Panel } from '../common';
@@ -20,7 +21,7 @@ interface MonthCalendarProps {
 export function MonthCalendar({ month, selected, onSelect, onMonthChange }: MonthCalendarProps): ReactElement {
     const { t } = useWording();
     const { width } = useFormFactor();
-    const lastMonth = useAppSelector(selectLastCalendarMonth);
+    const lastMonth = monthOf(useAppSelector(selectLastDay));
     const [isJumping, setJumping] = useState(false);
     const intoMargins = Math.min(0, (width - NARROWEST_CALENDAR) / 2 - space.lg);
 

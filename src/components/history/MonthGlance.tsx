@@ -6,33 +6,27 @@ import type { MonthKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
 import { selectMonthPage } from '../../state/history/selectors';
-import { AppText, FigureStrip, Panel } from '../common';
+import { FigureStrip, Panel } from '../common';
 
-/** Stands in for a day's records until a day of the month is tapped. */
 export function MonthGlance({ month }: { month: MonthKey }): ReactElement {
     const { t, number } = useWording();
     const page = useAppSelector((state) => selectMonthPage(state, month));
     return (
-        <>
-            <Panel navy>
-                <FigureStrip
-                    onNavy
-                    figures={[
-                        {
-                            label: t('common.kind.swings'),
-                            value: number(swingsInMonth(page)),
-                            tone: 'gold',
-                            testID: 'glance-swings',
-                        },
-                        { label: t('history.month.practiceDays'), value: number(daysOf(page).filter(isPracticeDay).length) },
-                        { label: t('common.kind.journal'), value: number(countRecordsIn(page, 'journal')) },
-                        { label: t('baseball.stat.games'), value: number(countRecordsIn(page, 'game')), testID: 'glance-games' },
-                    ]}
-                />
-            </Panel>
-            <AppText variant="bodySmall" tone="muted" centered>
-                {t('history.month.hint')}
-            </AppText>
-        </>
+        <Panel navy>
+            <FigureStrip
+                onNavy
+                figures={[
+                    {
+                        label: t('common.kind.swings'),
+                        value: number(swingsInMonth(page)),
+                        tone: 'gold',
+                        testID: 'glance-swings',
+                    },
+                    { label: t('history.month.practiceDays'), value: number(daysOf(page).filter(isPracticeDay).length) },
+                    { label: t('history.month.journals'), value: number(countRecordsIn(page, 'journal')) },
+                    { label: t('baseball.stat.games'), value: number(countRecordsIn(page, 'game')), testID: 'glance-games' },
+                ]}
+            />
+        </Panel>
     );
 }

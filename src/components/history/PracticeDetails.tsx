@@ -2,24 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { toDateKey } from '../../domain/dates';
 import type { DateKey, DrillEntry } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useDayProgress } from '../../hooks/useDayProgress';
 import { useWording } from '../../hooks/useWording';
-import type { Wording } from '../../i18n/wording';
+import { loggedMoment } from '../../i18n/practiceWording';
 import { selectDrillsById } from '../../state/drills/selectors';
 import { selectAdditions } from '../../state/practice/selectors';
 import { board, space } from '../../styles';
-import { AppText, Arc, Figure, Heading, Icon, KIND_ICONS, Panel, Tag } from '../common';
+import { AppText, Arc, Figure, firstLap, Heading, Icon, KIND_ICONS, Panel, Tag } from '../common';
 
 const RING_SIZE = 168;
-
-/** The time alone, unless the record was filled in on another day. */
-function loggedMoment(createdAt: string, recordDate: DateKey, { date, time }: Wording): string {
-    const loggedOn = toDateKey(new Date(createdAt));
-    return loggedOn === recordDate ? time(createdAt) : `${date(loggedOn, 'short')} ${time(createdAt)}`;
-}
 
 export function SwingsDetail({ date }: { date: DateKey }): ReactElement {
     const wording = useWording();
@@ -31,12 +24,7 @@ export function SwingsDetail({ date }: { date: DateKey }): ReactElement {
             <Panel navy style={styles.board}>
                 <View accessible style={styles.ring}>
                     <Svg aria-hidden width={RING_SIZE} height={RING_SIZE} style={StyleSheet.absoluteFill}>
-                        <Arc
-                            size={RING_SIZE}
-                            thickness={14}
-                            share={Math.min(1, swings / goal)}
-                            color={isMet ? board.green : board.amber}
-                        />
+                        <Arc size={RING_SIZE} thickness={14} {...firstLap(swings / goal)} />
                     </Svg>
                     <Figure size={52} tone="gold" allowFontScaling={false}>
                         {number(swings)}

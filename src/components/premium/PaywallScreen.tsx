@@ -28,7 +28,7 @@ export function PaywallScreen(): ReactElement {
     // It follows the plan rather than the result, because a pending purchase may be approved while this screen waits.
     const isDone = useIsFocused() && isAnswered && plan.isPremium;
     const leave = useEffectEvent(() => {
-        showNotice({ text: t(result === 'restored' ? 'premium.result.restored' : 'premium.result.success') });
+        showNotice({ isNews: true, text: t(result === 'restored' ? 'premium.result.restored' : 'premium.result.success') });
         goBack();
     });
     useEffect(() => {

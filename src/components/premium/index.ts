@@ -1,3 +1,2 @@
 export { PaywallScreen } from './PaywallScreen';
 export { PlanSection } from './PlanSection';
-export { PrivacySection } from './PrivacySection';

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DailyBars } from './DailyBars';
@@ -6,6 +6,7 @@ import { DrillTotalList } from './DrillTotalList';
 import { MonthTotal } from './MonthTotal';
 import { addMonths, monthOf } from '../../domain/dates';
 import { useAppSelector } from '../../hooks/store';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
 import { selectLastDay, selectMonthProgress } from '../../state/progress/selectors';
 import { selectToday } from '../../state/runtime/selectors';
@@ -13,10 +14,15 @@ import { space } from '../../styles';
 import { AppText, Icon, ListRow, Pager, Panel, Panes, Quantity, RowGroup } from '../common';
 import { LogSwingsButton, PeriodFigures } from '../periods';
 
-export function MonthlyView(): ReactElement {
+interface MonthlyViewProps {
+    /** From the running month, so that it turns over with the date. */
+    offset: number;
+    onMove(offset: number): void;
+}
+
+export function MonthlyView({ offset, onMove }: MonthlyViewProps): ReactElement {
     const { t, date } = useWording();
-    // An offset, so the running month turns over with the date.
-    const [offset, setOffset] = useState(0);
+    const { isTall } = useFormFactor();
     const month = addMonths(monthOf(useAppSelector(selectToday)), offset);
     const isLatest = month >= monthOf(useAppSelector(selectLastDay));
     const progress = useAppSelector((state) => selectMonthProgress(state, month));
@@ -29,12 +35,12 @@ export function MonthlyView(): ReactElement {
                 <Pager
                     previous={{
                         label: t('progress.month.previous'),
-                        onPress: () => setOffset(offset - 1),
+                        onPress: () => onMove(offset - 1),
                         testID: 'month-previous',
                     }}
                     next={{
                         label: t('progress.month.next'),
-                        onPress: () => setOffset(offset + 1),
+                        onPress: () => onMove(offset + 1),
                         disabled: isLatest,
                         testID: 'month-next',
                     }}
@@ -59,7 +65,7 @@ export function MonthlyView(): ReactElement {
         </Panel>
     );
 
-    const details = (
+    const figures = (
         <>
             <Panel>
                 <PeriodFigures summary={summary} testID="month" />
@@ -74,15 +80,18 @@ export function MonthlyView(): ReactElement {
                     />
                 </RowGroup>
             )}
-            <DrillTotalList
-                title={t('progress.month.drills', { month: monthName })}
-                totals={summary.drills}
-                whenEmpty={t('progress.month.noDrills')}
-            />
         </>
     );
 
-    return <Panes first={swings} second={details} />;
+    const drills = (
+        <DrillTotalList
+            title={t('progress.month.drills', { month: monthName })}
+            totals={summary.drills}
+            whenEmpty={t('progress.month.noDrills')}
+        />
+    );
+
+    return <Panes stacked={isTall} first={swings} second={<Panes stacked={!isTall} first={figures} second={drills} />} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { AllTimeView } from './AllTimeView';
 import { MonthlyView } from './MonthlyView';
 import { useAppSelector } from '../../hooks/store';
+import { usePeriodChoice } from '../../hooks/usePeriodChoice';
 import { useWording } from '../../hooks/useWording';
 import { selectIsPremium } from '../../state/premium/selectors';
 import { IconAction, Page, PremiumLock, Segments } from '../common';
@@ -15,6 +16,9 @@ export function ProgressScreen(): ReactElement {
     const { t } = useWording();
     const isPremium = useAppSelector(selectIsPremium);
     const [view, setView] = useState<ProgressView>('monthly');
+    // Held here, so that each outlasts a look at another view.
+    const [monthOffset, setMonthOffset] = useState(0);
+    const comparedPeriods = usePeriodChoice({ subject: 0, baseline: -1 });
     const openReport = (): void => router.navigate('/report');
     return (
         <Page
@@ -39,11 +43,11 @@ export function ProgressScreen(): ReactElement {
                     },
                 ]}
             />
-            {view === 'monthly' && <MonthlyView />}
+            {view === 'monthly' && <MonthlyView offset={monthOffset} onMove={setMonthOffset} />}
             {view === 'allTime' && <AllTimeView />}
             {view === 'compare' &&
                 (isPremium ? (
-                    <CompareView />
+                    <CompareView {...comparedPeriods} />
                 ) : (
                     <PremiumLock title={t('compare.locked.title')} message={t('compare.locked.message')} />
                 ))}

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import { AppText, BrandMark, Page, Panel, Panes } from '../common';
-import { PlanSection, PrivacySection } from '../premium';
+import { PlanSection } from '../premium';
 import { DisplaySection } from './DisplaySection';
 import { PracticeSection } from './PracticeSection';
+import { PrivacySection } from './PrivacySection';
 import { RecordsSection } from './RecordsSection';
 import { ReminderSection } from './ReminderSection';
 

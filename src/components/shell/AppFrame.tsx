@@ -1,6 +1,6 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -15,15 +15,11 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { wordingFor } from '../../i18n/wording';
 import { selectLogStatus } from '../../state/runtime/selectors';
 import { board } from '../../styles';
-import { Icon, type IconName, NoticeHost, TapShield } from '../common';
+import { NoticeHost, TapShield } from '../common';
 import { QuestionHost } from './QuestionHost';
 import { deferred } from '../deferred';
 
 const RecoveryScreen = deferred((parts) => parts.RecoveryScreen);
-
-const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-    icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
-};
 
 function Announcer(): null {
     useAnnouncements();
@@ -49,7 +45,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         <View style={styles.root} {...TOUCH_WATCH}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <I18nextProvider i18n={wordingFor(language).translator}>
-                    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                    <PaperProvider theme={theme}>
                         <StatusBar style="light" />
                         <QuestionHost>
                             <LogGate>{children}</LogGate>

@@ -38,7 +38,7 @@ export function QuestionHost({ children }: { children: ReactNode }): ReactElemen
                         />
                     }
                 >
-                    {open.message ? <AppText tone="muted">{open.message}</AppText> : null}
+                    <AppText tone="muted">{open.message}</AppText>
                 </AppDialog>
             )}
         </AskContext>

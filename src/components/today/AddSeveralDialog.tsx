@@ -4,7 +4,6 @@ import { TouchableRipple } from 'react-native-paper';
 import { z } from 'zod';
 
 import { batchField } from '../../domain/fields';
-import { LIMITS } from '../../domain/limits';
 import type { DateKey } from '../../domain/records';
 import { batchToGoal } from '../../domain/swings';
 import { useDayProgress } from '../../hooks/useDayProgress';
@@ -13,7 +12,7 @@ import { useSwingControls } from '../../hooks/useSwingControls';
 import { useWording } from '../../hooks/useWording';
 import { radius, space, usePalette } from '../../styles';
 import { AppButton, AppDialog, AppText, Figure } from '../common';
-import { StepperField } from '../forms';
+import { AmountField } from '../drills';
 
 interface AddSeveralDialogProps {
     date: DateKey;
@@ -71,18 +70,16 @@ export function AddSeveralDialog({ date: shownDate, onClose }: AddSeveralDialogP
                     </TouchableRipple>
                 ))}
             </View>
-            <StepperField
+            <AmountField
                 control={control}
                 name="count"
                 label={t('today.several.other')}
-                step={LIMITS.swingStep}
-                min={LIMITS.swingStep}
-                max={LIMITS.maxBatch}
+                unit="swings"
                 onSubmit={submit}
                 testID="several-input"
             >
                 <AppText variant="titleSmall">{t('today.several.other')}</AppText>
-            </StepperField>
+            </AmountField>
         </AppDialog>
     );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { addDays } from '../../domain/dates';
+import { addDays, isSameYear } from '../../domain/dates';
 import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useWording } from '../../hooks/useWording';
@@ -22,7 +22,6 @@ export function DayBanner(): ReactElement | null {
     if (!isShown) return null;
 
     const text = { tone: isPast ? 'navy' : 'chalk', maxFontSizeMultiplier: CONTROL_TEXT_SCALE } as const;
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
     const switchDay = (): void => {
         ignoreSecondTap();
         dispatch(dateChosen(isPast ? today : addDays(today, -1)));
@@ -37,7 +36,7 @@ export function DayBanner(): ReactElement | null {
             <View style={styles.content}>
                 <AppText {...text} variant="bodySmall">
                     {isPast
-                        ? t('today.loggingTo', { date: wordDate(date, isThisYear ? 'short' : 'withYear') })
+                        ? t('today.loggingTo', { date: wordDate(date, isSameYear(date, today) ? 'short' : 'withYear') })
                         : t('today.lateNight')}
                 </AppText>
                 <AppText {...text} variant="labelMedium" style={styles.action}>

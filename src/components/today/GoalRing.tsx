@@ -2,9 +2,14 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { firstLap, type GoalRingProps } from './ringLaps';
-import { Arc } from '../common';
+import { Arc, firstLap } from '../common';
 import { deferred } from '../deferred';
+
+export interface GoalRingProps {
+    /** Swings over the goal: 1 is one full lap. */
+    laps: number;
+    size: number;
+}
 
 function StillRing({ laps, size }: GoalRingProps): ReactElement {
     return (

@@ -5,6 +5,7 @@ import type { DateKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useDayProgress } from '../../hooks/useDayProgress';
 import { useWording } from '../../hooks/useWording';
+import { loggedMoment } from '../../i18n/practiceWording';
 import { selectHasEverSwung, selectLastAddition } from '../../state/practice/selectors';
 import { board, radius, space } from '../../styles';
 import { AppText, Icon } from '../common';
@@ -50,13 +51,13 @@ function Standing({ date }: { date: DateKey }): ReactElement {
 
 /** How the day stands, and the last addition, which answers "did I tap?". */
 export function StatusLine({ date }: { date: DateKey }): ReactElement {
-    const { t, time } = useWording();
+    const wording = useWording();
     const last = useAppSelector((state) => selectLastAddition(state, date));
     return (
         <View style={styles.line}>
             <Standing date={date} />
             {last && (
-                <AppText tone="dim">{`· ${t('today.lastAddition', { count: last.count, time: time(last.createdAt) })}`}</AppText>
+                <AppText tone="dim">{`· ${wording.t('today.lastAddition', { count: last.count, time: loggedMoment(last.createdAt, date, wording) })}`}</AppText>
             )}
         </View>
     );

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { CircularProgressBase } from 'react-native-circular-progress-indicator';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
-import { firstLap, type GoalRingProps } from './ringLaps';
+import type { GoalRingProps } from './GoalRing';
 import { board } from '../../styles';
+import { firstLap } from '../common';
 
 const SWEEP_MS = 160;
 const RIPPLE_MS = 700;

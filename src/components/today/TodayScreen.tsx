@@ -71,9 +71,10 @@ function PhoneLayout({ date, onOpen }: LayoutProps): ReactElement {
 }
 
 function TabletLayout({ date, onOpen }: LayoutProps): ReactElement {
-    const { width, height } = useFormFactor();
+    const { width, height, isTall } = useFormFactor();
     const insets = useSafeAreaInsets();
-    const paneWidth = Math.max(320, Math.min(460, width * 0.48));
+    const paneWidth = Math.min(460, width * 0.48);
+    const ringSize = isTall ? paneWidth - 2 * space.xl : Math.min(paneWidth - 140, height - 420);
     return (
         <View style={[styles.navy, styles.panes, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
             <View style={[styles.counterPane, { width: paneWidth }]}>
@@ -81,7 +82,7 @@ function TabletLayout({ date, onOpen }: LayoutProps): ReactElement {
                 <DayBanner />
                 <WeekStrip />
                 <ScrollView contentContainerStyle={[styles.grow, styles.centred]}>
-                    <Counter date={date} ringSize={Math.min(320, paneWidth - 140, height - 420)} onOpen={onOpen} />
+                    <Counter date={date} ringSize={ringSize} onOpen={onOpen} />
                 </ScrollView>
                 <SwingDock date={date} onNavy />
             </View>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { firstLap } from './ringLaps';
 import { datesIn, dayOfMonth } from '../../domain/dates';
 import { recentDays } from '../../domain/recentDays';
 import type { DateKey } from '../../domain/records';
@@ -12,7 +11,7 @@ import { useWording } from '../../hooks/useWording';
 import { selectLoggingDate, selectToday } from '../../state/runtime/selectors';
 import { dateChosen } from '../../state/runtime/slice';
 import { board, radius } from '../../styles';
-import { AppText, Arc, Figure, Icon, KIND_ICONS } from '../common';
+import { AppText, Arc, Figure, firstLap, Icon, KIND_ICONS } from '../common';
 
 export const WEEK_STRIP_HEIGHT = 66;
 
@@ -58,10 +57,10 @@ function DayRing({ date }: { date: DateKey }): ReactElement {
 }
 
 export function WeekStrip(): ReactElement {
-    const today = useAppSelector(selectToday);
+    const week = recentDays(useAppSelector(selectToday), useAppSelector(selectLoggingDate));
     return (
         <View role="radiogroup" style={styles.strip}>
-            {datesIn(recentDays(today)).map((date) => (
+            {datesIn(week).map((date) => (
                 <DayRing key={date} date={date} />
             ))}
         </View>

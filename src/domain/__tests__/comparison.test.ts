@@ -24,6 +24,12 @@ test('the shorter of two periods has the shorter line', () => {
     });
 });
 
+test('against a whole year, the line of 11 days ends at the nearest step', () => {
+    const periods = { subject: { start: '2027-01-01', end: '2027-01-11' }, baseline: { start: '2026-01-01', end: '2026-12-31' } };
+    const { days, subject } = runningTotals(comparePeriods(logOf({ '2027-01-11': { swings: 50 } }), periods, '2027-01-11'));
+    expect([days[subject.length - 1], subject.at(-1)]).toEqual([10, 50]);
+});
+
 test("each line climbs from 0 to its period's total, whatever the two lengths", () => {
     fc.assert(
         fc.property(anyDays, anyPeriod, anyPeriod, (days, subject, baseline) => {

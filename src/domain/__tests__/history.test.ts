@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import { logOf } from '../../../test/support/documents';
+import { lastDayOf } from '../allTime';
+import { monthOf } from '../dates';
 import { dayAt, kindsOn } from '../days';
-import { findHistoryRecord, keyOfRecord, lastCalendarMonth, recordsOn } from '../history';
+import { findHistoryRecord, keyOfRecord, recordsOn } from '../history';
 import { matchingSentence, NO_FILTER, searchHistory } from '../historySearch';
 import { RECORD_KINDS } from '../records';
 
@@ -68,7 +70,7 @@ describe('the records of History', () => {
     });
 
     test('the calendar goes past this month only for a record dated there', () => {
-        const lastMonth = (tomorrow) => lastCalendarMonth(logOf({ '2027-02-01': tomorrow }).months, '2027-01-31');
+        const lastMonth = (tomorrow) => monthOf(lastDayOf(logOf({ '2027-02-01': tomorrow }).months, '2027-01-31'));
         expect(lastMonth({ swings: 10 })).toBe('2027-02');
         expect(lastMonth({})).toBe('2027-01');
     });
@@ -98,6 +100,7 @@ describe('searching', () => {
         ['Harbor Gulls', 'ＧＵＬＬＳ'],
         ['Ｈａｒｂｏｒ　Ｇｕｌｌｓ', ' gulls  HARBOR '],
         ['港ガルズ', 'ｶﾞﾙｽﾞ'],
+        ['ストレッチ', 'すとれっち'],
         ['港ｶﾞﾙｽﾞ', '港　ガルズ'],
     ])('finds "%s" by "%s" in a drill name, a journal and an opponent', (written, query) => {
         const log = logOf(

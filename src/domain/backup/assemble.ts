@@ -3,6 +3,7 @@ import type { DayLog, LogDocument, Months } from '../document';
 import { ensureDay } from '../edits';
 import { isAmount } from '../fields';
 import type { DateKey, Game } from '../records';
+import { inSetOrder } from '../sets';
 import type { BackupFile, BackupList } from './format';
 import { BackupRefusal } from './refusal';
 
@@ -92,7 +93,7 @@ export function assembleLog(file: BackupFile): PortableLog {
         months: monthsOf(file),
         unreadMonths: [],
         drills: file.drills,
-        practiceSets: [...file.practiceSets].sort((a, b) => a.order - b.order),
+        practiceSets: inSetOrder(file.practiceSets),
         settings,
     };
 }

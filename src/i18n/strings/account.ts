@@ -22,7 +22,8 @@ export const account = defineStrings(
         },
         address: {
             heading: 'Sign in to buy or restore',
-            message: 'Only Premium needs an account. Enter your address to get a {{digits}}-digit code. There is no password.',
+            message:
+                'Only Premium needs an account. Enter your e-mail address to get a {{digits}}-digit code. There is no password.',
             label: 'E-mail address',
             invalid: 'Enter an address like name@example.com.',
             send: 'Send code',
@@ -44,7 +45,7 @@ export const account = defineStrings(
             },
         },
         leaving: 'Signing out or deleting the account keeps all your records, and does not cancel a subscription.',
-        untouched: 'Your records stay on this device. A subscription is not cancelled: do that in the store.',
+        untouched: 'Your records stay on this device. A subscription is not canceled: do that in the store.',
         signOut: { label: 'Sign out', question: 'Sign out?', accept: 'Sign out', done: 'Signed out' },
         delete: { label: 'Delete account', question: 'Delete this account?', accept: 'Delete', done: 'Account deleted' },
     },

@@ -105,7 +105,7 @@ export const common = defineStrings(
             wholeAmount: '1〜{{maxAmount, number}}の整数を入力してください。',
             minutes: '0.1〜{{maxAmount, number}}の数を、小数第1位までで入力してください。',
             score: '0〜{{maxScore}}の整数を入力してください。',
-            noFocus: '入力するか、下の表示をオフにしてください。',
+            noFocus: '入力するか、「次の練習で表示する」をオフにしてください。',
             futureDate: '今日以前の日付を選んでください。',
         },
         discard: {

@@ -33,7 +33,7 @@ export const compare = defineStrings(
         change: 'Bとの差',
         practice: '練習',
         wins: '勝利数',
-        unequal: 'Aは{{subject}}、Bは{{baseline}}です。長さが違うため、合計よりも練習日あたりの回数が参考になります。',
+        unequal: 'Aは{{subject}}、Bは{{baseline}}です。長さが違うため、合計よりも練習1日あたりの回数が参考になります。',
         oneEmpty: '{{side}}には記録がありません。',
         empty: {
             title: '比べる記録がありません',

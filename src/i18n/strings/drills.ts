@@ -91,7 +91,7 @@ export const drills = defineStrings(
         editor: {
             title: '種目を編集',
             nameTaken: '同じ単位の「{{name}}」がすでにあります。別の名前にしてください。',
-            inUse: '記録やセットで使用中のため、単位の変更と削除はできません。名前の変更は過去の記録にも反映します。',
+            inUse: '記録やセットで使用中のため、単位の変更と削除はできません。名前の変更は過去の記録にも反映されます。',
             archive: 'アーカイブ',
             archiveHint: '種目を選ぶ画面に表示しません。記録は残ります。',
             deleteTitle: '「{{name}}」を削除しますか？',

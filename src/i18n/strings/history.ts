@@ -14,6 +14,7 @@ export const history = defineStrings(
         },
         month: {
             practiceDays: 'Practice days',
+            journals: 'Journals',
             hint: 'Tap a day to read its records or add to it.',
         },
         day: {
@@ -39,7 +40,7 @@ export const history = defineStrings(
         felt: 'Felt: {{mood}}',
         versus: 'vs {{opponent}}',
         detail: {
-            rounds: 'Rounds',
+            rounds: 'How it added up',
             loggedAt: 'Logged {{moment}}',
             archived: 'Archived',
             noPlateAppearances: 'None recorded for this game.',
@@ -49,7 +50,7 @@ export const history = defineStrings(
         delete: {
             swings: {
                 title: 'Delete this day’s swings?',
-                message: 'Every swing logged to {{date}} leaves your totals. This cannot be undone.',
+                message: 'All swings on {{date}} are removed from your totals. This cannot be undone.',
             },
             drill: { title: 'Delete this drill entry?', message: 'It is removed from {{date}}. The drill itself stays.' },
             journal: { title: 'Delete this journal entry?', message: 'It is removed from {{date}}. This cannot be undone.' },
@@ -74,6 +75,7 @@ export const history = defineStrings(
         },
         month: {
             practiceDays: '練習日数',
+            journals: 'ノート',
             hint: '日付をタップすると、記録の確認や追加ができます。',
         },
         day: {

@@ -17,8 +17,8 @@ export const journal = defineStrings(
         nextSession: 'Next session: {{focus}}',
         focus: {
             from: 'Focus from {{date}}',
-            tickOff: 'Tick off: {{focus}}',
-            tickedOff: 'Focus ticked off',
+            tickOff: 'Mark done: {{focus}}',
+            tickedOff: 'Focus marked done',
             showEarlier: 'Show {{number, number}} more',
             showFewer: 'Show fewer',
         },
@@ -42,7 +42,7 @@ export const journal = defineStrings(
             tickOff: '確認済みにする：{{focus}}',
             tickedOff: '課題を確認済みにしました',
             showEarlier: 'ほか{{number, number}}件を表示',
-            showFewer: '表示を減らす',
+            showFewer: '閉じる',
         },
     }
 );

@@ -20,7 +20,7 @@ export const legal = defineStrings(
                     text: 'Premium is a monthly or yearly subscription, sold through the App Store or Google Play at the price shown before you buy. Both plans have the same features. If you are a minor, ask a parent or guardian first.',
                 },
                 renewal: {
-                    heading: 'Renewing and cancelling',
+                    heading: 'Renewing and canceling',
                     text: 'A subscription renews automatically unless you cancel it in the store at least 24 hours before its period ends. After you cancel, Premium lasts through the period you paid for. Deleting the app or your account does not cancel it. The store handles refunds under its own rules.',
                 },
                 ending: {

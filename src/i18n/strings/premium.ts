@@ -61,7 +61,7 @@ export const premium = defineStrings(
             analyticsOn: 'Usage analytics',
             crashOn: 'Crash reports',
             promise:
-                'Analytics send only event names and counts. Crash reports send the kind of error, where it happened and the app’s version. Nothing you write is included.',
+                'Analytics send only event names and counts. Crash reports send the kind of error, where it happened, the app’s version and the operating system. Nothing you write is included.',
         },
     },
     {
@@ -121,7 +121,7 @@ export const premium = defineStrings(
             analyticsOn: '利用状況の分析',
             crashOn: 'クラッシュレポート',
             promise:
-                '利用状況の分析は操作の種類と回数だけを、クラッシュレポートはエラーの種類、発生箇所、アプリのバージョンを送信します。入力した文章は含まれません。',
+                '利用状況の分析は操作の種類と回数だけを、クラッシュレポートはエラーの種類、発生箇所、アプリのバージョン、OSの種類を送信します。入力した文章は含まれません。',
         },
     }
 );

@@ -71,7 +71,7 @@ export const progress = defineStrings(
             goalsMet: '目標達成',
             bestDay: '1日の最多',
             restDays: '休養日',
-            perPracticeDay: '練習日あたり',
+            perPracticeDay: '練習1日あたり',
         },
         legend: { met: '目標達成', under: '目標未満', goal: '目標 {{goal, number}}回' },
         month: {

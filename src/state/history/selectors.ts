@@ -1,7 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import type { MonthPage } from '../../domain/document';
-import { type HistoryRecord, isEditable, lastCalendarMonth } from '../../domain/history';
+import { type HistoryRecord, isEditable } from '../../domain/history';
 import type { MonthKey } from '../../domain/records';
 import { selectMonths } from '../log/selectors';
 import { selectToday } from '../runtime/selectors';
@@ -12,5 +10,3 @@ const BLANK_PAGE: MonthPage = {};
 export const selectMonthPage = (state: RootState, month: MonthKey): MonthPage => selectMonths(state)[month] ?? BLANK_PAGE;
 
 export const selectIsEditable = (state: RootState, record: HistoryRecord): boolean => isEditable(record, selectToday(state));
-
-export const selectLastCalendarMonth = createSelector(selectMonths, selectToday, lastCalendarMonth);

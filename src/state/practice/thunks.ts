@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { DateKey, DrillEntry, SwingEntry } from '../../domain/records';
 import { type Addition, entryCounts } from '../../domain/swings';
-import { selectIsRest, selectLog } from '../log/selectors';
+import { selectDay, selectIsRest, selectLog } from '../log/selectors';
 import { announceMilestoneSince, commit } from '../log/thunks';
 import { recordDeleted } from '../records/slice';
 import { selectLoggingDate } from '../runtime/selectors';
@@ -24,6 +24,7 @@ export interface PracticeReceipt {
     date: DateKey;
     batchId: string;
     drillEntryIds: string[];
+    wasRest: boolean;
 }
 
 const readLoggingDate = (): AppThunk<DateKey> => (dispatch, getState) => {
@@ -71,17 +72,27 @@ export function logPractice(practice: Practice, ...alongside: UnknownAction[]): 
         const createdAt = new Date().toISOString();
         const swingEntries = newSwingEntries(date, swings, batchId, uuid);
         const drillEntries = drills.map(({ drillId, amount }) => ({ id: uuid(), date, drillId, amount, createdAt }));
+        const wasRest = selectIsRest(getState(), date);
         const saved = await dispatch(commitToDay(date, practiceLogged({ date, today, swingEntries, drillEntries }), ...alongside));
-        return saved ? { date, batchId, drillEntryIds: drillEntries.map(({ id }) => id) } : null;
+        return saved ? { date, batchId, drillEntryIds: drillEntries.map(({ id }) => id), wasRest } : null;
     };
 }
 
-/** Leaves alone whatever was logged or undone since. */
-export function takeBackPractice({ date, batchId, drillEntryIds }: PracticeReceipt): SavingThunk {
+/** Leaves alone whatever was logged or undone since. A rest mark that the practice cleared returns, unless other practice remains. */
+export function takeBackPractice(
+    { date, batchId, drillEntryIds, wasRest }: PracticeReceipt,
+    ...alongside: UnknownAction[]
+): SavingThunk {
     return (dispatch, getState, { services }) => {
-        const batch = selectAdditions(getState(), date).filter((addition) => addition.batchId === batchId);
+        const additions = selectAdditions(getState(), date);
+        const batch = additions.filter((addition) => addition.batchId === batchId);
         const undos = batch.map((addition) => undoing(date, addition, services.device.uuid));
-        return dispatch(commit(...undos, ...drillEntryIds.map((id) => recordDeleted({ list: 'drillEntries', date, id }))));
+        const deletions = drillEntryIds.map((id) => recordDeleted({ list: 'drillEntries', date, id }));
+        const leavesNoPractice =
+            batch.length === additions.length &&
+            selectDay(getState(), date).drillEntries.every(({ id }) => drillEntryIds.includes(id));
+        const rest = wasRest && leavesNoPractice ? [restMarked({ date, isRest: true, today: dispatch(readClock()) })] : [];
+        return dispatch(commit(...undos, ...deletions, ...rest, ...alongside));
     };
 }
 

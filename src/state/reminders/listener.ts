@@ -13,11 +13,15 @@ import { reminderWording } from './thunks';
 
 function rebuild(need: ReminderNeed | null): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { services: { reminders } }) => {
-        if (!need) return reminders.clear();
+        if (!need) await reminders.clear();
         if (await reminders.hasPermission()) {
-            await reminders.scheduleDaily(need.time, { wording: reminderWording(need.language), skippedDates: need.loggedDates });
+            if (need)
+                await reminders.scheduleDaily(need.time, {
+                    wording: reminderWording(need.language),
+                    skippedDates: need.loggedDates,
+                });
             dispatch(obstacleChanged(null));
-        } else {
+        } else if (need) {
             dispatch(obstacleChanged('withdrawn'));
             await dispatch(commitQuietly(settingsChanged({ reminderOn: false })));
         }

@@ -1,7 +1,7 @@
 import { isLateNight } from '../../domain/dates';
 import type { DateKey } from '../../domain/records';
 import type { RootState } from '../types';
-import type { Announcement, LogStatus } from './slice';
+import type { LogStatus } from './slice';
 
 export const selectLogStatus = (state: RootState): LogStatus => state.runtime.logStatus;
 
@@ -16,5 +16,3 @@ export const selectLoggingDate = (state: RootState): DateKey => state.runtime.pa
 
 /** Today offers another day: the way back from a past one, or yesterday while it is late at night. */
 export const selectOffersOtherDay = ({ runtime }: RootState): boolean => runtime.pastDate !== null || isLateNight(runtime.now);
-
-export const selectAnnouncement = (state: RootState): Announcement | null => state.runtime.announcement;

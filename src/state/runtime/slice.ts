@@ -1,6 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { toDateKey } from '../../domain/dates';
+import { DAY_MS, toDateKey } from '../../domain/dates';
 import type { DateKey } from '../../domain/records';
 
 /** A `partial` log has the months that Today needs, while the older ones are being read. */
@@ -16,11 +16,15 @@ export interface RuntimeState {
     today: DateKey;
     /** The past day that the Today screen logs to, if one is chosen. */
     pastDate: DateKey | null;
-    announcement: Announcement | null;
 }
+
+export const announced = createAction<Announcement>('runtime/announced');
 
 /** The log has opened, or the app has come back to the foreground. */
 export const appResumed = createAction('runtime/appResumed');
+
+// Whoever logged to yesterday at 1 am expects today when they come back in the evening.
+const LONG_ABSENCE_MS = DAY_MS / 4;
 
 const slice = createSlice({
     name: 'runtime',
@@ -29,7 +33,6 @@ const slice = createSlice({
         now: Date.now(),
         today: toDateKey(Date.now()),
         pastDate: null,
-        announcement: null,
     }),
     reducers: {
         logStatusChanged(runtime, { payload }: PayloadAction<LogStatus>) {
@@ -37,18 +40,15 @@ const slice = createSlice({
         },
         clockRead(runtime, { payload: now }: PayloadAction<number>) {
             const today = toDateKey(now);
-            if (today !== runtime.today) runtime.pastDate = null;
+            if (today !== runtime.today || now - runtime.now >= LONG_ABSENCE_MS) runtime.pastDate = null;
             runtime.today = today;
             runtime.now = now;
         },
         dateChosen(runtime, { payload: date }: PayloadAction<DateKey>) {
             runtime.pastDate = date < runtime.today ? date : null;
         },
-        announced(runtime, { payload }: PayloadAction<Announcement>) {
-            runtime.announcement = payload;
-        },
     },
 });
 
-export const { announced, clockRead, dateChosen, logStatusChanged } = slice.actions;
+export const { clockRead, dateChosen, logStatusChanged } = slice.actions;
 export const runtimeReducer = slice.reducer;

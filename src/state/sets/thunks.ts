@@ -5,8 +5,9 @@ import { practiceOf, type SetRun, withRunAsDefaults } from '../../domain/sets';
 import { selectDrills } from '../drills/selectors';
 import { drillSaved } from '../drills/slice';
 import { commit } from '../log/thunks';
-import { logPractice, type PracticeReceipt } from '../practice/thunks';
+import { logPractice, type PracticeReceipt, takeBackPractice } from '../practice/thunks';
 import type { AppThunk, SavingThunk } from '../types';
+import { selectSet } from './selectors';
 import { setDeleted, setMoved, setSaved } from './slice';
 
 export type RunToLog = SetRun & { date?: DateKey; becomesDefault?: boolean };
@@ -29,4 +30,12 @@ export const deleteSet = (id: string): SavingThunk => commit(setDeleted(id));
 export function logSet(set: PracticeSet, run: RunToLog): AppThunk<Promise<PracticeReceipt | null>> {
     const newDefaults = run.becomesDefault ? [setSaved(withRunAsDefaults(set, run))] : [];
     return logPractice({ date: run.date, ...practiceOf(set, run) }, ...newDefaults);
+}
+
+/** Undoes `logSet`, given the set as it was then. */
+export function takeBackSet(set: PracticeSet, run: RunToLog, receipt: PracticeReceipt): SavingThunk {
+    return (dispatch, getState) => {
+        const oldDefaults = run.becomesDefault && selectSet(getState(), set.id) ? [setSaved(set)] : [];
+        return dispatch(takeBackPractice(receipt, ...oldDefaults));
+    };
 }

@@ -153,7 +153,7 @@ test('an export works on a full store, and raises no save failure', async () => 
     const device = await deviceWith(logOf({ '2027-01-07': { swings: 40 } }));
     device.services.storage.isFull = true;
     expect(JSON.parse(await device.export()).swingEntries).toHaveLength(2);
-    expect(device.store.getState().runtime.announcement).toBeNull();
+    expect(device.store.announcements).toEqual([]);
 });
 
 test('Premium, the account and the appearance are neither exported nor restored', async () => {

@@ -2,15 +2,14 @@ import fc from 'fast-check';
 
 import { logOf } from '../../../../test/support/documents';
 import { holdPage } from '../../../../test/support/memoryStorage';
-import { createTestServices, readDocument, writeDocument } from '../../../../test/support/services';
+import { createTestServices, createTestStore, readDocument, writeDocument } from '../../../../test/support/services';
 import { addDays, datesIn } from '../../../domain/dates';
 import { allTimeSwings, dayAt } from '../../../domain/days';
 import { recentDays } from '../../../domain/recentDays';
 import { selectFocuses } from '../../journal/selectors';
 import { selectHasEverSwung } from '../../practice/selectors';
 import { tapSwings } from '../../practice/thunks';
-import { selectAnnouncement, selectIsLogPartial, selectLogStatus } from '../../runtime/selectors';
-import { createAppStore } from '../../store';
+import { selectIsLogPartial, selectLogStatus } from '../../runtime/selectors';
 import { selectDay, selectGoalOn } from '../selectors';
 import { openLog } from '../thunks';
 
@@ -26,7 +25,7 @@ async function launchSlowly() {
     const { storage } = services;
     await writeDocument(storage, LOG);
     const release = holdPage(storage, OLD_MONTH);
-    const store = createAppStore(services);
+    const store = createTestStore(services);
     const opening = store.dispatch(openLog());
     await jest.advanceTimersByTimeAsync(0);
     expect(store.getState().log.unreadMonths).toEqual([OLD_MONTH]);
@@ -55,7 +54,7 @@ test('Today shows the same before the older months are read as after', async () 
             for (const key of Object.keys(days)) if (!days[key].hasMeta) dayAt(log.months, key).meta = null;
             const services = createTestServices();
             await writeDocument(services.storage, log);
-            const store = createAppStore(services);
+            const store = createTestStore(services);
             let early;
             store.subscribe(() => (early ??= selectIsLogPartial(store.getState()) ? store.getState() : undefined));
             await store.dispatch(openLog());
@@ -72,11 +71,11 @@ test('a tap reaches the disk before the older months are read, and its milestone
     const { store, storage, release, opening } = await launchSlowly();
     expect(await store.dispatch(tapSwings(10))).toBe(true);
     expect(allTimeSwings((await readDocument(storage)).months)).toBe(1000);
-    expect(selectAnnouncement(store.getState())).toBeNull();
+    expect(store.announcements).toEqual([]);
 
     release();
     await opening;
-    expect(selectAnnouncement(store.getState())).toEqual({ kind: 'milestone', threshold: 1000 });
+    expect(store.announcements).toEqual([{ kind: 'milestone', threshold: 1000 }]);
 });
 
 test('however taps and failed writes fall around the older months arriving, screen and disk agree and the old page is kept', async () => {

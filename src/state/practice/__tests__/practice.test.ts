@@ -99,7 +99,7 @@ test('whichever writes fail, screen and disk end up holding exactly the taps tha
                 const kept = (await Promise.all(saves)).filter(Boolean).length;
                 expect(selectSwingsOn(store.getState(), TODAY)).toBe(kept * 10);
                 expect(await readDocument(services.storage)).toEqual(store.getState().log);
-                expect(store.getState().runtime.announcement).toEqual(kept < gaps.length ? { kind: 'saveFailed' } : null);
+                expect(store.announcements.at(-1)).toEqual(kept < gaps.length ? { kind: 'saveFailed' } : undefined);
             }
         )
     );

@@ -1,7 +1,6 @@
 import { createTestServices, openStore, readDocument } from '../../../../test/support/services';
 import { FREE_PLAN } from '../../../domain/entitlement';
 import { tapSwings } from '../../practice/thunks';
-import { selectAnnouncement } from '../../runtime/selectors';
 import { readClock, resumeApp } from '../../runtime/thunks';
 import { selectIsPremium } from '../selectors';
 import { buyPremium, restorePremium } from '../thunks';
@@ -53,7 +52,7 @@ test('a purchase holds, without a word of failure, on a full disk, and is cached
     services.storage.isFull = true;
     expect(await buy()).toBe('success');
     await wait();
-    expect(selectAnnouncement(store.getState())).toBeNull();
+    expect(store.announcements).toEqual([]);
     expect(await store.dispatch(tapSwings(10))).toBe(false);
     expect(isPremium()).toBe(true);
 

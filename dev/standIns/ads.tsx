@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Tag } from '../../src/components/common';
+import { AppText, Tag, TextScaleLimit } from '../../src/components/common';
 import { useWording } from '../../src/hooks/useWording';
 import type { AdSlot } from '../../src/services/ads';
 import { space, themedStyles } from '../../src/styles';
@@ -23,10 +23,12 @@ export function createAdStandIn({ ads }: Switches): AdSlot {
         if (fails) return null;
         return (
             <View style={styles.banner}>
-                <Tag label={tag} />
-                <AppText variant="bodySmall" tone="muted" style={styles.text}>
-                    {text}
-                </AppText>
+                <TextScaleLimit value={1}>
+                    <Tag label={tag} />
+                    <AppText variant="bodySmall" tone="muted" style={styles.text}>
+                        {text}
+                    </AppText>
+                </TextScaleLimit>
             </View>
         );
     };

@@ -11,11 +11,14 @@ export const size = {
     swingButton: 76,
     formWidth: 600,
     dialogWidth: 420,
+    narrowest: 320,
     tabletSide: 600,
     twoPanes: 720,
 } as const;
 
-/** How far text may grow inside a control whose size is fixed. Running text is not capped. */
+/** How far running text may grow. iOS offers more, at which a single word outgrows a phone. */
+export const RUNNING_TEXT_SCALE = 2;
+/** How far text may grow inside a control whose size is fixed. */
 export const CONTROL_TEXT_SCALE = 1.3;
 
 // A browser draws with the system font until the bundled one arrives.

@@ -12,7 +12,7 @@ export const scenes = {
     'history-earlier-day': { url, taps: ['calendar-previous', 'day-2026-12-19'] },
     'history-jump': { url, taps: ['calendar-previous', 'calendar-jump'] },
     'history-add': { url, taps: ['add-record'] },
-    'history-swiped': { url, steps: (page) => swipeOpen(page, byId(page, 'record-swings')) },
+    'history-swiped': { slidesTextAway: true, url, steps: (page) => swipeOpen(page, byId(page, 'record-swings')) },
     'history-list': { url, taps: ['history-list'] },
     'history-list-empty': { url: '/history', taps: ['history-list'] },
     'history-no-match': { url, taps: ['open-search'], steps: search('knuckleball') },

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { logOf } from '../support/documents';
-import { launch, press, resumeAt, settle, TABLET, type } from '../support/launch';
+import { launch, press, pressEach, resumeAt, settle, TABLET, type } from '../support/launch';
 import { readDocument } from '../support/services';
 
 const FULL_DAY = '2027-01-05';
@@ -26,10 +26,6 @@ const kindsIn = (scope, prefix) =>
     scope.queryAllByTestId(new RegExp(`^${prefix}`)).map(({ props }) => props.testID.slice(prefix.length));
 const dotsOn = (date) => kindsIn(within(screen.getByTestId(`day-${date}`)), 'dot-');
 const listedKinds = () => kindsIn(screen, 'record-');
-
-async function pressAll(...targets) {
-    for (const target of targets) await press(target);
-}
 
 async function actOn(kind, actionName) {
     fireEvent(screen.getByTestId(`record-${kind}`), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -57,7 +53,7 @@ describe('the calendar', () => {
     test('jumps to a month years ago, and back to today', async () => {
         await openHistory({ settings: { language: 'ja' } });
         expect(screen.getByTestId('calendar-next')).toBeDisabled();
-        await pressAll('calendar-jump', 'jump-previous-year', 'jump-previous-year', 'jump-previous-year');
+        await pressEach('calendar-jump', 'jump-previous-year', 'jump-previous-year', 'jump-previous-year');
         await press(screen.getByLabelText('2024年3月, 試合'));
         expect(screen.getByTestId('glance-games')).toHaveTextContent('1');
         await press('day-2024-03-09');
@@ -75,7 +71,7 @@ describe('the calendar', () => {
 
     test('shows a record dated after today, but adds to no future day', async () => {
         await openHistory({ now: '2027-01-31T20:00:00', days: { '2027-02-01': { swings: 40 } } });
-        await pressAll('calendar-next', 'day-2027-02-01');
+        await pressEach('calendar-next', 'day-2027-02-01');
         expect(screen.getByTestId('day-2027-02-02')).toBeDisabled();
         expect(screen.queryByTestId('add-record')).toBeNull();
         expect(screen.getByTestId('record-swings').props.accessibilityActions).toEqual([{ name: 'delete', label: 'Delete' }]);
@@ -86,15 +82,15 @@ describe('the calendar', () => {
 
     test('adds to a past day', async () => {
         const app = await openHistory();
-        await pressAll('day-2027-01-02', 'add-record', 'add-record-swings', 'add-20', 'tab-history');
-        await pressAll('add-record', 'add-record-rest', 'add-record', 'add-record-journal');
+        await pressEach('day-2027-01-02', 'add-record', 'add-record-swings', 'add-20', 'tab-history');
+        await pressEach('add-record', 'add-record-rest', 'add-record', 'add-record-journal');
         await type('journal-note', 'Windy');
         await press('journal-save');
         expect(dotsOn('2027-01-02')).toEqual(['swings', 'journal', 'rest']);
         expect(dotsOn('2027-01-07')).toEqual([]);
 
         for (const [kind, editor] of Object.entries({ game: '/game', drill: '/drill-entry' })) {
-            await pressAll('add-record', `add-record-${kind}`);
+            await pressEach('add-record', `add-record-${kind}`);
             expect(app.pathname()).toBe(editor);
             expect(screen).toHaveSearchParams({ date: '2027-01-02' });
             await press('back');
@@ -115,7 +111,7 @@ describe('the list', () => {
         expect(screen.getByText('Sat, Mar 9, 2024')).toBeOnTheScreen();
         await press('history-filter-journal');
         expect(screen.getByText('No matching records')).toBeVisible();
-        await pressAll(screen.getByText('Show all records'), 'history-filter-game');
+        await pressEach(screen.getByText('Show all records'), 'history-filter-game');
         expect(listedKinds()).toEqual(['game', 'game']);
     });
 
@@ -128,10 +124,10 @@ describe('the list', () => {
 
     test('on a tablet, reads and deletes a record beside the list', async () => {
         const app = await openHistory({ size: TABLET });
-        await pressAll('history-list', 'record-journal');
+        await pressEach('history-list', 'record-journal');
         expect(app.pathname()).toBe('/history');
         expect(screen.getByText('Tired legs. My hips flew open.')).toBeVisible();
-        await pressAll('delete-record', 'confirm-accept');
+        await pressEach('delete-record', 'confirm-accept');
         expect(listedKinds()).toEqual(['swings', 'drill', 'game', 'rest', 'game']);
     });
 
@@ -143,7 +139,7 @@ describe('the list', () => {
         });
         await press('history-list');
         await press(screen.getAllByTestId('record-journal')[1]);
-        await pressAll('delete-record', 'confirm-accept');
+        await pressEach('delete-record', 'confirm-accept');
         expect(screen.getByText('Oldest')).toBeVisible();
     });
 });
@@ -151,9 +147,9 @@ describe('the list', () => {
 describe('a record', () => {
     test('acceptance 12, delete: a journal deleted from History leaves the calendar dot and the list', async () => {
         const app = await openHistory();
-        await pressAll(`day-${FULL_DAY}`, 'record-journal', 'delete-record', 'confirm-decline');
+        await pressEach(`day-${FULL_DAY}`, 'record-journal', 'delete-record', 'confirm-decline');
         expect(screen.getByText('Tired legs. My hips flew open.')).toBeVisible();
-        await pressAll('delete-record', 'confirm-accept');
+        await pressEach('delete-record', 'confirm-accept');
         expect(app.pathname()).toBe('/history');
         expect(dotsOn(FULL_DAY)).toEqual(['swings', 'drill', 'game', 'rest']);
         expect(listedKinds()).toEqual(['swings', 'drill', 'game', 'rest']);
@@ -178,7 +174,7 @@ describe('a record', () => {
     test('stays open when its delete cannot be saved', async () => {
         const app = await openHistory({ url: '/record?kind=game&id=game' });
         app.services.storage.isFull = true;
-        await pressAll('delete-record', 'confirm-accept');
+        await pressEach('delete-record', 'confirm-accept');
         expect(app.pathname()).toBe('/record');
         expect(screen.getByText('.667')).toBeVisible();
         expect(screen.getByTestId('notice')).toHaveTextContent(/Could not save/);
@@ -186,17 +182,17 @@ describe('a record', () => {
 
     test('shows an edit at once, and closes when its editor deletes it', async () => {
         const app = await openHistory();
-        await pressAll(`day-${FULL_DAY}`, 'record-journal', 'edit-record');
+        await pressEach(`day-${FULL_DAY}`, 'record-journal', 'edit-record');
         await type('journal-note', 'Waited on the slider');
         await press('journal-save');
         expect(screen.getByTestId('opened-record')).toHaveTextContent(/Waited on the slider/);
-        await pressAll('edit-record', 'journal-delete', 'confirm-accept');
+        await pressEach('edit-record', 'journal-delete', 'confirm-accept');
         expect(app.pathname()).toBe('/history');
     });
 
     test('of swings is edited on that day’s counter', async () => {
         await openHistory();
-        await pressAll(`day-${FULL_DAY}`, 'record-swings', 'edit-record', 'undo');
+        await pressEach(`day-${FULL_DAY}`, 'record-swings', 'edit-record', 'undo');
         expect(screen.getAllByTestId('tab-today', { includeHiddenElements: true })).toHaveLength(1);
         await press('tab-history');
         expect(screen.getByText('100 swings')).toBeVisible();

@@ -42,25 +42,3 @@ export async function doubleText(page) {
         await page.waitForTimeout(150);
     }
 }
-
-/** Visible text that runs past the window's side or its own box, or has a figure or an English word split over two lines. */
-export const brokenText = (page) =>
-    page.evaluate(() => {
-        const flaws = [];
-        const range = document.createRange();
-        const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-        while (texts.nextNode()) {
-            const node = texts.currentNode;
-            const box = node.parentElement.closest('[dir="auto"]');
-            if (!box?.checkVisibility({ opacityProperty: true })) continue;
-            const { left, right } = box.getBoundingClientRect();
-            if ((left < innerWidth && right > innerWidth + 1) || (left < -1 && right > 0)) flaws.push(`${node.data}: off the side`);
-            if (box.scrollWidth > box.clientWidth + 1) flaws.push(`${node.data}: cut short`);
-            for (const { 0: word, index } of node.data.matchAll(/[A-Za-z]+|\d[\d,.]*/g)) {
-                range.setStart(node, index);
-                range.setEnd(node, index + word.length);
-                if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) flaws.push(`${word}: split`);
-            }
-        }
-        return [...new Set(flaws)];
-    });

@@ -22,6 +22,9 @@ const SIZES = {
 /** Between them, every size, and each language in each theme. */
 export const COVERING_LOOKS = ['small-ja-light', 'phone-en-light', 'portrait-ja-dark', 'landscape-en-dark'];
 
+/** Text at 200% on the smallest phone. */
+export const LARGE_TEXT_LOOKS = ['small-en-light-200', 'small-ja-dark-200'];
+
 const ALL_LOOKS = Object.keys(SIZES).flatMap((size) =>
     ['en-light', 'en-dark', 'ja-light', 'ja-dark'].map((rest) => `${size}-${rest}`)
 );

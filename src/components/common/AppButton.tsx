@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { board, CONTROL_TEXT_SCALE, type Palette, radius, size, space, usePalette } from '../../styles';
 
 type PaperButtonProps = ComponentProps<typeof Button>;
@@ -30,12 +31,14 @@ const looksIn = ({ tint }: Palette): Record<Look, Pick<PaperButtonProps, 'mode' 
 
 export function AppButton({ label, onPress, look = 'primary', icon, grow, ...rest }: AppButtonProps): ReactElement {
     const paperLook = looksIn(usePalette())[look];
+    // Paper draws a label on one line, so at large text sizes it needs the icon's room.
+    const { isCramped } = useFormFactor();
     return (
         <Button
             {...paperLook}
             {...rest}
             compact
-            icon={icon && (({ color }) => <Icon name={icon} size={20} color={color} />)}
+            icon={icon && !isCramped ? ({ color }) => <Icon name={icon} size={20} color={color} /> : undefined}
             onPress={() => onPress()}
             maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
             style={[styles.button, grow && styles.grow]}

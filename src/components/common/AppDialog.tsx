@@ -30,6 +30,8 @@ interface AppDialogProps {
 
 const FADE_MS = 120;
 const PADDING = 20;
+// The title does not scroll, and may quote a long name.
+const TITLE_SCALE = 1.6;
 
 /** Open for as long as it is rendered. It leaves at once, so no fading backdrop swallows the next tap. */
 export function AppDialog(props: AppDialogProps): ReactElement {
@@ -63,7 +65,7 @@ export function AppDialog(props: AppDialogProps): ReactElement {
                 keyboardVerticalOffset={insets.top}
             >
                 <View style={[styles.dialog, { minWidth: edgeToEdgeWidth }]} testID={testID}>
-                    <AppText variant="titleLarge" role="heading">
+                    <AppText variant="titleLarge" role="heading" maxFontSizeMultiplier={TITLE_SCALE}>
                         {title}
                     </AppText>
                     <ScrollView

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { AppText } from './AppText';
+import { AppText, TextScaleLimit } from './AppText';
 import { Icon } from './Icon';
-import { CONTROL_TEXT_SCALE, space } from '../../styles';
+import { CONTROL_TEXT_SCALE, RUNNING_TEXT_SCALE, space } from '../../styles';
 
 export interface ListRowProps extends AccessibilityProps {
     title: string;
@@ -35,21 +35,23 @@ export function ListRow({
     ...rest
 }: ListRowProps): ReactElement {
     // Beside a value or a button, larger text would break inside its words.
-    const textScale = trailing || aside ? CONTROL_TEXT_SCALE : undefined;
+    const textScale = trailing || aside ? CONTROL_TEXT_SCALE : RUNNING_TEXT_SCALE;
     const content = (
         <View style={styles.content}>
-            {leading}
-            <View style={styles.fill}>
-                <AppText variant={subtitle ? 'titleSmall' : 'bodyMedium'} numberOfLines={lines} maxFontSizeMultiplier={textScale}>
-                    {title}
-                </AppText>
-                {subtitle ? (
-                    <AppText variant="bodySmall" tone="muted" numberOfLines={lines} maxFontSizeMultiplier={textScale}>
-                        {subtitle}
+            <TextScaleLimit value={textScale}>
+                {leading}
+                <View style={styles.fill}>
+                    <AppText variant={subtitle ? 'titleSmall' : 'bodyMedium'} numberOfLines={lines}>
+                        {title}
                     </AppText>
-                ) : null}
-            </View>
-            {trailing}
+                    {subtitle ? (
+                        <AppText variant="bodySmall" tone="muted" numberOfLines={lines}>
+                            {subtitle}
+                        </AppText>
+                    ) : null}
+                </View>
+                {trailing}
+            </TextScaleLimit>
             {chevron && <Icon name="chevron-right" />}
         </View>
     );

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { AppText } from './AppText';
+import { AppText, TextScaleLimit } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { hideNotice, type Notice } from '../../hooks/notices';
 import { ignoreSecondTap } from '../../hooks/secondTap';
@@ -61,7 +61,7 @@ function NoticeCard({ position, props: { text, detail, kind = 'success', action 
                     testID="notice-action"
                     style={styles.action}
                 >
-                    <AppText variant="labelLarge" tone="neutral" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+                    <AppText variant="labelLarge" tone="neutral">
                         {action.label}
                     </AppText>
                 </TouchableRipple>
@@ -71,7 +71,12 @@ function NoticeCard({ position, props: { text, detail, kind = 'success', action 
 }
 
 const CONFIG: ToastConfig = {
-    notice: (toast: ToastConfigParams<Notice>) => toast.isVisible && <NoticeCard {...toast} />,
+    notice: (toast: ToastConfigParams<Notice>) =>
+        toast.isVisible && (
+            <TextScaleLimit value={CONTROL_TEXT_SCALE}>
+                <NoticeCard {...toast} />
+            </TextScaleLimit>
+        ),
 };
 
 /** The tab bar, the banner and a floating button. */

@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { CONTROL_TEXT_SCALE, radius, size, space, themedStyles } from '../../styles';
 
 interface SegmentsProps<Value extends string> {
@@ -14,6 +15,7 @@ interface SegmentsProps<Value extends string> {
 
 export function Segments<Value extends string>({ options, value: current, onChange }: SegmentsProps<Value>): ReactElement {
     const styles = useStyles();
+    const { isCramped } = useFormFactor();
     return (
         <View role="tablist" style={styles.track}>
             {options.map(({ value, label, icon, testID }) => {
@@ -26,7 +28,7 @@ export function Segments<Value extends string>({ options, value: current, onChan
                         aria-selected={selected}
                         testID={testID}
                         onPress={() => onChange(value)}
-                        style={[styles.segment, selected && styles.selected]}
+                        style={[styles.segment, !isCramped && styles.equalWidth, selected && styles.selected]}
                     >
                         <View style={styles.content}>
                             <AppText
@@ -49,7 +51,15 @@ export function Segments<Value extends string>({ options, value: current, onChan
 
 const useStyles = themedStyles((palette) => ({
     track: { flexDirection: 'row', padding: 2, borderRadius: radius.md, backgroundColor: palette.tint.neutral.fill },
-    segment: { flex: 1, justifyContent: 'center', minHeight: size.touch, borderRadius: radius.md - 2 },
+    segment: {
+        flexGrow: 1,
+        flexShrink: 1,
+        justifyContent: 'center',
+        minWidth: size.touch,
+        minHeight: size.touch,
+        borderRadius: radius.md - 2,
+    },
+    equalWidth: { flexBasis: 0 },
     selected: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.tint.neutral.border },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, paddingHorizontal: 2 },
     label: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 export { AppButton, ButtonRow } from './AppButton';
 export { AppDialog } from './AppDialog';
-export { AppText, type Tone } from './AppText';
+export { AppText, TextScaleLimit, type Tone } from './AppText';
 export { Arc, firstLap } from './Arc';
 export { BlankSlate } from './BlankSlate';
 export { BrandMark } from './BrandMark';

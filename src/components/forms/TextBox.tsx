@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FieldFrame, useFieldStyles } from './FieldFrame';
-import { usePalette } from '../../styles';
+import { RUNNING_TEXT_SCALE, usePalette } from '../../styles';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'maxLength' | 'style' | 'onFocus' | 'onBlur'> {
     label: string;
@@ -27,6 +27,7 @@ export function TextBox({ label, note, invalid, ...input }: TextBoxProps): React
                 onBlur={() => setFocused(false)}
                 // The box grows with its text, so on iOS it is the page that must scroll to keep the caret above the keyboard.
                 scrollEnabled={false}
+                maxFontSizeMultiplier={RUNNING_TEXT_SCALE}
                 style={[control, input.multiline && styles.multiline]}
                 {...input}
             />
@@ -35,5 +36,6 @@ export function TextBox({ label, note, invalid, ...input }: TextBoxProps): React
 }
 
 const styles = StyleSheet.create({
-    multiline: { minHeight: 84, textAlignVertical: 'top' },
+    // A phone's box grows by itself; a browser's has to be asked.
+    multiline: { minHeight: 84, textAlignVertical: 'top', ...Platform.select<object>({ web: { fieldSizing: 'content' } }) },
 });

@@ -7,7 +7,6 @@ import { outcomeOf } from '../../domain/batting';
 import type { NumberedGame } from '../../domain/gameList';
 import { useWording } from '../../hooks/useWording';
 import { battingInWords, gameLabels, opponentName, scoreLine } from '../../i18n/gameWording';
-import { CONTROL_TEXT_SCALE } from '../../styles';
 import { AppText, Figure, ListRow } from '../common';
 
 /** A game in a list. It opens the editor. */
@@ -28,7 +27,7 @@ export function GameLine({ game, number, showsDate }: NumberedGame & { showsDate
                 <View style={styles.figures}>
                     <Figure>{scoreLine(game)}</Figure>
                     {batting && (
-                        <AppText variant="labelSmall" tone="muted" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+                        <AppText variant="labelSmall" tone="muted">
                             {batting}
                         </AppText>
                     )}

@@ -7,7 +7,7 @@ import { useOpeningValue } from '../../hooks/useOpeningValue';
 import type { GameControl } from '../../hooks/usePlateAppearances';
 import { useWording } from '../../hooks/useWording';
 import { selectRecentOpponents } from '../../state/games/selectors';
-import { radius, size, space, themedStyles } from '../../styles';
+import { CONTROL_TEXT_SCALE, radius, size, space, themedStyles } from '../../styles';
 import { AppText } from '../common';
 import { TextField } from '../forms';
 
@@ -50,6 +50,7 @@ export function OpponentField({ control }: { control: GameControl }): ReactEleme
                                     tone={name === current ? 'onPrimary' : 'neutral'}
                                     numberOfLines={1}
                                     centered
+                                    maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
                                 >
                                     {name}
                                 </AppText>

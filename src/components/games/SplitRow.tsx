@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { GAME_TYPES, type GameType } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
-import { space, themedStyles } from '../../styles';
+import { CONTROL_TEXT_SCALE, space, themedStyles } from '../../styles';
 import { AppText, Figure } from '../common';
 
 interface SplitRowProps {
@@ -43,7 +43,13 @@ export function SplitRow(props: SplitRowProps): ReactElement {
     return (
         <View accessible role="group" aria-label={`${spokenLabel}: ${spoken.join(', ')}`} style={styles.row}>
             {side('official')}
-            <AppText variant="bodySmall" tone="muted" centered style={barFor && styles.barLabel}>
+            <AppText
+                variant="bodySmall"
+                tone="muted"
+                centered
+                maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+                style={barFor && styles.barLabel}
+            >
                 {label}
             </AppText>
             {side('practice')}

@@ -1,2 +1,2 @@
 export { PaywallScreen } from './PaywallScreen';
-export { PlanSection } from './PlanSection';
+export { resultNotice } from './resultNotice';

@@ -5,6 +5,7 @@ import { ItemRow, type RunFieldProps, SwingsRow } from './RunRows';
 import type { PracticeSet } from '../../domain/records';
 import { readSetSwings } from '../../domain/setForms';
 import { useRouteParams } from '../../hooks/navigation';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useOpeningValue } from '../../hooks/useOpeningValue';
 import { useSetRunForm } from '../../hooks/useSetRunForm';
 import { useWording } from '../../hooks/useWording';
@@ -17,6 +18,7 @@ import { DateField, ProblemText } from '../forms';
 function SubmitRun({ control, onPress }: RunFieldProps & { onPress(): void }): ReactElement {
     const wording = useWording();
     const { t } = wording;
+    const { isCramped } = useFormFactor();
     const [swings, amounts] = useWatch({ control, name: ['swings', 'amounts'] });
     const drillCount = amounts.filter(({ isTicked }) => isTicked).length;
     const practice = describePractice(wording, swings.isTicked ? readSetSwings(swings.amount) : 0, drillCount);
@@ -24,7 +26,7 @@ function SubmitRun({ control, onPress }: RunFieldProps & { onPress(): void }): R
         <>
             {!swings.isTicked && drillCount === 0 && <ProblemText>{t('sets.run.empty')}</ProblemText>}
             <AppButton
-                label={practice ? t('sets.run.submit', { practice }) : t('sets.quickLog')}
+                label={practice && !isCramped ? t('sets.run.submit', { practice }) : t('sets.quickLog')}
                 onPress={onPress}
                 testID="log-set"
             />

@@ -22,7 +22,7 @@ const NUMBERED_WIDTH = 370;
 
 export function SetLineCard({ control, onRemove, ...place }: SetLineCardProps): ReactElement {
     const { t } = useWording();
-    const { width, fontScale } = useFormFactor();
+    const { width, fontScale, isCramped } = useFormFactor();
     const isNumbered = width / fontScale >= NUMBERED_WIDTH;
     const path = `lines.${place.position}` as const;
     const line = useWatch({ control, name: path });
@@ -33,7 +33,7 @@ export function SetLineCard({ control, onRemove, ...place }: SetLineCardProps): 
         <Panel style={styles.card} testID="set-line">
             <View style={styles.head}>
                 {isNumbered && <IconTile letter={String(place.position + 1)} />}
-                <AppText variant="titleSmall" style={[styles.name, isNumbered && styles.afterNumber]}>
+                <AppText variant="titleSmall" style={[styles.name, isNumbered && styles.afterNumber, isCramped && styles.ownLine]}>
                     {isArchived ? t('sets.list.archivedDrill', { name }) : name}
                 </AppText>
                 <MoveArrows name={name} {...place} />
@@ -57,7 +57,8 @@ export function SetLineCard({ control, onRemove, ...place }: SetLineCardProps): 
 
 const styles = StyleSheet.create({
     card: { gap: space.sm, paddingVertical: 10 },
-    head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+    head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', marginRight: -space.md },
     name: { flex: 1, minWidth: 0 },
+    ownLine: { minWidth: '100%' },
     afterNumber: { marginLeft: 10 },
 });

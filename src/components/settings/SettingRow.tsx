@@ -22,5 +22,5 @@ export function SettingRow({ icon, value, ...row }: SettingRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-    value: { maxWidth: '40%', textAlign: 'right' },
+    value: { maxWidth: '34%', textAlign: 'right' },
 });

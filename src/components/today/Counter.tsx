@@ -4,8 +4,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { DateKey } from '../../domain/records';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
-import { board, radius, size, space } from '../../styles';
-import { AppText, Icon } from '../common';
+import { board, CONTROL_TEXT_SCALE, radius, size, space } from '../../styles';
+import { AppText, Icon, TextScaleLimit } from '../common';
 import { RingedCount } from './RingedCount';
 import { StatusLine } from './StatusLine';
 
@@ -42,7 +42,9 @@ export function Counter({ date, ringSize, onOpen }: CounterProps): ReactElement 
                 <RingedCount date={date} ringSize={ringSize} onEditGoal={() => onOpen('goal')} />
                 {!isTall && addSeveral}
             </View>
-            <StatusLine date={date} />
+            <TextScaleLimit value={CONTROL_TEXT_SCALE}>
+                <StatusLine date={date} />
+            </TextScaleLimit>
             {isTall && addSeveral}
         </View>
     );

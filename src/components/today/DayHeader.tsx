@@ -22,6 +22,7 @@ const FULL_WEEKDAY_WIDTH = 380;
 
 function RestToggle({ date }: { date: DateKey }): ReactElement {
     const { t } = useWording();
+    const { isCramped } = useFormFactor();
     const dispatch = useAppDispatch();
     const isRest = useAppSelector((state) => selectIsRest(state, date));
     return (
@@ -37,7 +38,7 @@ function RestToggle({ date }: { date: DateKey }): ReactElement {
             <View style={styles.inline}>
                 <Icon name={isRest ? 'check' : KIND_ICONS.rest} size={18} color={isRest ? board.navy : board.chalk} />
                 <AppText variant="labelMedium" tone={isRest ? 'navy' : 'chalk'} maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
-                    {t(isRest ? 'today.restDay' : 'today.markRest')}
+                    {isCramped ? t('common.kind.rest') : t(isRest ? 'today.restDay' : 'today.markRest')}
                 </AppText>
             </View>
         </TouchableRipple>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DateKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useDayProgress } from '../../hooks/useDayProgress';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
 import { loggedMoment } from '../../i18n/practiceWording';
 import { selectHasEverSwung, selectLastAddition } from '../../state/practice/selectors';
@@ -53,11 +54,15 @@ function Standing({ date }: { date: DateKey }): ReactElement {
 export function StatusLine({ date }: { date: DateKey }): ReactElement {
     const wording = useWording();
     const last = useAppSelector((state) => selectLastAddition(state, date));
+    const { isCramped } = useFormFactor();
     return (
         <View style={styles.line}>
             <Standing date={date} />
             {last && (
-                <AppText tone="dim">{`· ${wording.t('today.lastAddition', { count: last.count, time: loggedMoment(last.createdAt, date, wording) })}`}</AppText>
+                <AppText tone="dim" centered style={isCramped && styles.ownLine}>
+                    {(isCramped ? '' : '· ') +
+                        wording.t('today.lastAddition', { count: last.count, time: loggedMoment(last.createdAt, date, wording) })}
+                </AppText>
             )}
         </View>
     );
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.sm,
         paddingVertical: space.sm,
     },
+    ownLine: { width: '100%' },
     badge: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -8,9 +8,10 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { usePlan } from '../../hooks/usePlan';
 import { useWording } from '../../hooks/useWording';
 import { selectAccount } from '../../state/account/selectors';
-import { CONTROL_TEXT_SCALE, space, usePalette } from '../../styles';
+import { space, usePalette } from '../../styles';
 import { AppButton, AppText, Icon, IconTile, ListRow, RowGroup } from '../common';
-import { resultNotice } from './resultNotice';
+import { resultNotice } from '../premium';
+import { SettingRow } from './SettingRow';
 
 export function PlanSection(): ReactElement {
     const { t } = useWording();
@@ -58,14 +59,10 @@ export function PlanSection(): ReactElement {
                 onPress={plan.manage}
                 testID="manage-subscription"
             />
-            <ListRow
+            <SettingRow
+                icon="account-circle-outline"
                 title={t('account.title')}
-                leading={<Icon name="account-circle-outline" />}
-                trailing={
-                    <AppText variant="bodySmall" tone="muted" maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={styles.account}>
-                        {t(account ? 'account.signedIn' : 'account.signedOut')}
-                    </AppText>
-                }
+                value={t(account ? 'account.signedIn' : 'account.signedOut')}
                 chevron
                 onPress={() => router.navigate('/account')}
                 testID="open-account"
@@ -77,5 +74,4 @@ export function PlanSection(): ReactElement {
 const styles = StyleSheet.create({
     status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md, padding: 14 },
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-    account: { maxWidth: '34%', textAlign: 'right' },
 });

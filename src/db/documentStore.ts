@@ -55,6 +55,7 @@ export function createDocumentStore(storage: KeyValueStorage, blank: LogDocument
         const pages = decodeRoot(root);
         document = await readDocument(storage, pages, blank, isFarEnough);
         table = pages;
+        lateMonths = null;
         keysAtLaunch = keys.filter((key) => key.startsWith(PAGE_PREFIX));
         return document;
     }

@@ -1,7 +1,6 @@
-import { useRef, useState } from 'react';
-
 import { showNotice } from './notices';
 import { useAppSelector } from './store';
+import { useLongTask } from './useLongTask';
 import { useServices } from './useServices';
 import { useWording } from './useWording';
 import type { PeriodKind } from '../domain/periods';
@@ -19,22 +18,16 @@ export function useReportSharing(review: Review, kind: PeriodKind): ReportSharin
     const wording = useWording();
     const { printer, device } = useServices();
     const today = useAppSelector(selectToday);
-    const [isBusy, setBusy] = useState(false);
-    const isUnderWay = useRef(false);
-
-    async function share(): Promise<void> {
-        if (isUnderWay.current) return;
-        isUnderWay.current = true;
-        setBusy(true);
-        try {
-            await printer.sharePdf(reportJob(review, { kind, today, wording, region: device.region() }));
-        } catch {
-            showNotice({ kind: 'error', text: wording.t('report.failed'), detail: wording.t('report.failedDetail') });
-        } finally {
-            isUnderWay.current = false;
-            setBusy(false);
-        }
-    }
-
-    return { isBusy, share };
+    const { t } = wording;
+    const { busyLabel, run } = useLongTask(() =>
+        showNotice({ kind: 'error', text: t('report.failed'), detail: t('report.failedDetail') })
+    );
+    return {
+        isBusy: busyLabel !== null,
+        share: () =>
+            run(async (showBusy) => {
+                await showBusy(t('report.make'));
+                await printer.sharePdf(reportJob(review, { kind, today, wording, region: device.region() }));
+            }),
+    };
 }

@@ -1,8 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
-
 import { useRouteParams } from './navigation';
-import { useAppSelector } from './store';
 import { useOpeningValue } from './useOpeningValue';
 import { useWording } from './useWording';
 import { isDateKey } from '../domain/dates';
@@ -11,7 +7,7 @@ import { draftOfSet, type SetDraft } from '../domain/setForms';
 import { itemsOfDay, nameOfCopy } from '../domain/sets';
 import { selectDrillsById } from '../state/drills/selectors';
 import { selectDay } from '../state/log/selectors';
-import { selectHasRoomForSet, selectSet } from '../state/sets/selectors';
+import { selectSet } from '../state/sets/selectors';
 
 export interface SetEditRoute {
     draft: SetDraft;
@@ -33,21 +29,4 @@ export function useSetEditRoute(): SetEditRoute | null {
         if (id !== undefined) return { draft: draftOfSet(set, drills), edited: set };
         return { draft: draftOfSet({ ...set, name: nameOfCopy(set.name, t('sets.editor.copySuffix')) }, drills) };
     });
-}
-
-/** Whether the editor may open. A link to a new set that the free plan has no room for leads on to the Paywall, once. */
-export function useSetAdmission(isNew: boolean): boolean {
-    const hasRoom = useAppSelector(selectHasRoomForSet);
-    // Once admitted, the form stays: its own save may be what fills the plan.
-    const [isAdmitted, setAdmitted] = useState(hasRoom || !isNew);
-    if (hasRoom && !isAdmitted) setAdmitted(true);
-
-    const owesOffer = useRef(!isAdmitted);
-    useFocusEffect(
-        useCallback(() => {
-            if (owesOffer.current) router.navigate('/paywall');
-            owesOffer.current = false;
-        }, [])
-    );
-    return isAdmitted;
 }

@@ -41,7 +41,7 @@ export async function stage(page, { url, now, taps = [], steps }, look = '') {
     if (hasLargeText) await reportDoubledText(page);
     await setClock(page, now);
     await page.goto(url);
-    await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+    await page.getByRole('heading').first().waitFor();
     for (const id of taps) await byId(page, id).first().click();
     await steps?.(page);
     await page.mouse.move(0, 0);

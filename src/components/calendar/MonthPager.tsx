@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { addMonths } from '../../domain/dates';
 import type { MonthKey } from '../../domain/records';
 import { useWording } from '../../hooks/useWording';
-import { CONTROL_TEXT_SCALE, radius, size, space } from '../../styles';
+import { radius, size, space } from '../../styles';
 import { AppText, Icon, Pager } from '../common';
 
 interface MonthPagerProps {
@@ -49,7 +49,7 @@ export function MonthPager({ month, last, onChange, onJump }: MonthPagerProps): 
                 style={styles.button}
             >
                 <View style={styles.title}>
-                    <AppText variant="titleMedium" maxFontSizeMultiplier={CONTROL_TEXT_SCALE} testID="calendar-month">
+                    <AppText variant="titleMedium" testID="calendar-month">
                         {title}
                     </AppText>
                     <Icon name="menu-down" />

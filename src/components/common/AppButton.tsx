@@ -31,7 +31,7 @@ const looksIn = ({ tint }: Palette): Record<Look, Pick<PaperButtonProps, 'mode' 
 
 export function AppButton({ label, onPress, look = 'primary', icon, grow, ...rest }: AppButtonProps): ReactElement {
     const paperLook = looksIn(usePalette())[look];
-    // Paper draws a label on one line, so at large text sizes it needs the icon's room.
+    // Paper draws a label on one line, so at large text sizes it needs the room of the icon and the padding.
     const { isCramped } = useFormFactor();
     return (
         <Button
@@ -42,7 +42,7 @@ export function AppButton({ label, onPress, look = 'primary', icon, grow, ...res
             onPress={() => onPress()}
             maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
             style={[styles.button, grow && styles.grow]}
-            contentStyle={paperLook.mode === 'text' ? styles.textContent : styles.content}
+            contentStyle={paperLook.mode === 'text' ? styles.textContent : [styles.content, !isCramped && styles.padded]}
         >
             {label}
         </Button>
@@ -57,7 +57,8 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
     button: { borderRadius: radius.md, minWidth: size.touch, maxWidth: '100%' },
     grow: { flexGrow: 1, minWidth: '46%' },
-    content: { minHeight: size.button, paddingHorizontal: space.sm },
+    content: { minHeight: size.button },
+    padded: { paddingHorizontal: space.sm },
     textContent: { minHeight: size.touch },
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TextScaleLimit } from './AppText';
 import { IconAction } from './IconAction';
+import { CONTROL_TEXT_SCALE } from '../../styles';
 
 interface PagerStep {
     label: string;
@@ -21,7 +23,9 @@ export function Pager({ previous, next, children }: PagerProps): ReactElement {
     return (
         <View style={styles.pager}>
             <IconAction icon="chevron-left" {...previous} />
-            <View style={styles.title}>{children}</View>
+            <View style={styles.title}>
+                <TextScaleLimit value={CONTROL_TEXT_SCALE}>{children}</TextScaleLimit>
+            </View>
             <IconAction icon="chevron-right" {...next} />
         </View>
     );

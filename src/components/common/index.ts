@@ -11,7 +11,7 @@ export { Heading } from './Heading';
 export { Icon, type IconName } from './Icon';
 export { IconAction } from './IconAction';
 export { KIND_ICONS, IconTile } from './IconTile';
-export { ListRow } from './ListRow';
+export { ListRow, type ListRowProps } from './ListRow';
 export { MissingRecord } from './MissingRecord';
 export { MOOD_ICONS } from './moodIcons';
 export { NoticeHost } from './NoticeHost';

@@ -26,8 +26,6 @@ interface Row {
 }
 
 const rowsOf = (section: MonthOfGames): Row[] => [{ section }, ...section.games.map((line) => ({ section, line }))];
-const typeOf = ({ line }: Row): string => (line ? 'game' : 'month');
-const keyOf = (row: Row): string => `${typeOf(row)}:${row.line?.game.id ?? row.section.month}`;
 
 function MonthHeading({ section }: Row): ReactElement {
     const { t, date } = useWording();
@@ -65,8 +63,6 @@ export function GameList({ filter, floatsAddButton, header, footer }: GameListPr
             <LongList
                 data={rows}
                 renderItem={renderRow}
-                keyExtractor={keyOf}
-                getItemType={typeOf}
                 ListHeaderComponent={header}
                 ListHeaderComponentStyle={styles.block}
                 ListEmptyComponent={

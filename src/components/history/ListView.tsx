@@ -57,7 +57,6 @@ export function ListView({ autoFocus, ...filters }: ListFiltersProps): ReactElem
     return (
         <View style={styles.panes}>
             <View style={styles.pane}>
-                {/* No keyExtractor: cells keyed by position stay in reading order when a filter changes the rows. */}
                 <LongList
                     data={records}
                     renderItem={renderRecord}

@@ -3,7 +3,8 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, type Ref, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 
-type LongListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'onScroll' | 'initialScrollIndex'> & {
+// No `keyExtractor`: cells keyed by position stay in reading order when the rows change.
+type LongListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'keyExtractor' | 'onScroll' | 'initialScrollIndex'> & {
     data: readonly Item[];
     ref?: Ref<{ scrollToRow(index: number): void }>;
 };

@@ -2,15 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { Checkout } from '../../hooks/useCheckout';
+import { useFormFactor } from '../../hooks/useFormFactor';
 import { useProducts } from '../../hooks/useProducts';
 import { useWording } from '../../hooks/useWording';
 import { space, themedStyles, usePalette } from '../../styles';
-import { AppButton, AppText, BlankSlate, Panel, RadioRow, RowGroup } from '../common';
+import { AppButton, AppText, BlankSlate, type ListRowProps, Panel, RadioRow, RowGroup } from '../common';
 
 export function PlanChooser({ checkout: { busyWith, purchase } }: { checkout: Checkout }): ReactElement {
     const { t } = useWording();
     const styles = useStyles();
     const palette = usePalette();
+    const { isCramped } = useFormFactor();
     const { products, retry } = useProducts();
     const [chosenId, setChosenId] = useState<string>();
 
@@ -31,19 +33,25 @@ export function PlanChooser({ checkout: { busyWith, purchase } }: { checkout: Ch
     }
 
     const chosen = products.find(({ id }) => id === chosenId) ?? products[0];
+    const rowWords = (period: string, price: string): Pick<ListRowProps, 'title' | 'subtitle' | 'trailing'> =>
+        isCramped
+            ? { title: price, subtitle: period }
+            : {
+                  title: period,
+                  trailing: (
+                      <AppText variant="titleMedium" style={styles.price}>
+                          {price}
+                      </AppText>
+                  ),
+              };
     return (
         <>
             <View role="radiogroup" aria-label={t('premium.choosePlan')} style={styles.plans}>
                 {products.map(({ id, period, price }) => (
                     <RowGroup key={id} style={id === chosen?.id && styles.chosen}>
                         <RadioRow
-                            title={t(`premium.period.${period}`)}
+                            {...rowWords(t(`premium.period.${period}`), t(`premium.price.${period}`, { price }))}
                             selected={id === chosen?.id}
-                            trailing={
-                                <AppText variant="titleMedium" style={styles.price}>
-                                    {t(`premium.price.${period}`, { price })}
-                                </AppText>
-                            }
                             onPress={() => setChosenId(id)}
                             testID={`plan-${period}`}
                         />

@@ -68,7 +68,7 @@ export function ReplaceDialog({ backup, onAccept, onDecline }: ReplaceDialogProp
                         aria-label={t('backup.replace.spokenRow', { label, device, file })}
                         style={styles.row}
                     >
-                        <AppText variant="bodySmall" style={styles.label}>
+                        <AppText variant="bodySmall" maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={styles.label}>
                             {label}
                         </AppText>
                         <Figure size={19} tone="muted" style={styles.count} testID={`device-count-${kind}`}>

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     counter: { paddingTop: space.sm },
     stage: { alignItems: 'center' },
     several: { alignItems: 'center', gap: 2 },
-    beside: { position: 'absolute', right: 6, bottom: -4, width: 80 },
+    beside: { position: 'absolute', right: 4, bottom: -4, width: 84 },
     below: { alignSelf: 'center', marginTop: space.xl },
     severalTile: {
         width: size.button,

@@ -89,6 +89,13 @@ test('a launch sweeps orphaned pages and nothing else', async () => {
     expect([...storage.values.keys()].sort()).toEqual(['another-library', ROOT_KEY, ...inUse].sort());
 });
 
+test('a second load does not pass for whole on the strength of the first', async () => {
+    const { store } = await openWith(OLD);
+    await store.loadOlder();
+    await store.load(() => true);
+    expect(store.saved().unreadMonths).toEqual(['2026-11']);
+});
+
 test('a setting that the store lacks takes its default', async () => {
     const { storage } = await openWith(OLD);
     storage.values.set(pageKey(storage, 'settings'), '{"defaultGoal":300}');

@@ -13,10 +13,9 @@ const ONE_LINE_WIDTH = 360;
 
 export function ComparisonTable({ title, rows }: { title: string; rows: ComparisonRow[] }): ReactElement | null {
     const { t } = useWording();
-    const { width, fontScale, isTablet } = useFormFactor();
+    const { textRoom } = useFormFactor();
     if (rows.length === 0) return null;
-    const paneWidth = isTablet ? width / 2 : width;
-    const labelStyle = paneWidth / fontScale < ONE_LINE_WIDTH ? styles.labelAbove : styles.labelBeside;
+    const labelStyle = textRoom < ONE_LINE_WIDTH ? styles.labelAbove : styles.labelBeside;
     const spoken = (row: ComparisonRow): string =>
         [row.label, ...SIDES.map((side) => `${t(`compare.side.${side}`)} ${row[side]}`), row.change, row.percent]
             .filter(Boolean)

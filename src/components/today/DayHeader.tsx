@@ -61,7 +61,7 @@ function SmallCount({ date }: { date: DateKey }): ReactElement {
 
 export function DayHeader({ date, showsCount }: DayHeaderProps): ReactElement {
     const wording = useWording();
-    const { width, fontScale } = useFormFactor();
+    const { textRoom } = useFormFactor();
     return (
         <View style={styles.header}>
             <AppText
@@ -72,7 +72,7 @@ export function DayHeader({ date, showsCount }: DayHeaderProps): ReactElement {
                 testID="today-date"
                 style={styles.date}
             >
-                {wording.date(date, width / fontScale < FULL_WEEKDAY_WIDTH ? 'medium' : 'long')}
+                {wording.date(date, textRoom < FULL_WEEKDAY_WIDTH ? 'medium' : 'long')}
             </AppText>
             {showsCount ? <SmallCount date={date} /> : <RestToggle date={date} />}
         </View>

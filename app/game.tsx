@@ -1,3 +1,3 @@
-import { deferred } from '../src/components/deferred';
+import { deferredScreen } from '../src/components/deferred';
 
-export default deferred((parts) => parts.GameEditScreen);
+export default deferredScreen((parts) => parts.GameEditScreen);

@@ -4,7 +4,7 @@ import { type LogDocument, type Months, withOlderMonths } from '../domain/docume
 import type { KeyValueStorage } from '../services/storage';
 
 export interface DocumentStore {
-    /** Reads back as far as asked, or else every month. Rejects, having changed nothing, if any of that cannot be read. */
+    /** Reads back as far as asked, or else every month. Rejects, having changed nothing, if it cannot. No save may be under way. */
     load(isFarEnough?: IsFarEnough): Promise<LogDocument>;
     /** The months that `load` left unread. Saves may go on meanwhile. It rejects as `load` does. */
     loadOlder(): Promise<Months>;

@@ -1,8 +1,11 @@
 import type { DocumentStore } from './documentStore';
 import type { LogDocument } from '../domain/document';
 
-/** Resolves true once this document, or a later one, is on disk; false if it was given up. */
-export type SaveQueue = (document: LogDocument) => Promise<boolean>;
+export interface SaveQueue {
+    /** Resolves true once this document, or a later one, is on disk; false if it was given up. */
+    add(document: LogDocument): Promise<boolean>;
+    untilEmpty(): Promise<void>;
+}
 
 interface SaveRequest {
     document: LogDocument;
@@ -12,6 +15,7 @@ interface SaveRequest {
 /** One save at a time, each taking in all that arrived meanwhile. A second failure in a row calls `onGiveUp`. */
 export function createSaveQueue(store: DocumentStore, onGiveUp: (onDisk: LogDocument) => void): SaveQueue {
     const waiting: SaveRequest[] = [];
+    let draining = Promise.resolve();
 
     async function drain(): Promise<void> {
         let isRetry = false;
@@ -32,8 +36,11 @@ export function createSaveQueue(store: DocumentStore, onGiveUp: (onDisk: LogDocu
         }
     }
 
-    return (document) =>
-        new Promise((settle) => {
-            if (waiting.push({ document, settle }) === 1) void drain();
-        });
+    return {
+        add: (document) =>
+            new Promise((settle) => {
+                if (waiting.push({ document, settle }) === 1) draining = drain();
+            }),
+        untilEmpty: () => draining,
+    };
 }

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { ignoreSecondTap } from './secondTap';
@@ -9,7 +9,7 @@ export interface Notice {
     detail?: string;
     kind?: 'success' | 'info' | 'error' | 'milestone';
     action?: { label: string; onPress(): void };
-    /** It outlasts a "saved" notice, a closing dialog or an opening form that follows it at once. */
+    /** It outlasts a "saved" notice that follows it at once and, as an error does, a closing dialog or an opening form. */
     isNews?: boolean;
 }
 
@@ -21,28 +21,28 @@ let news: { notice: Notice; shownAt: number } | null = null;
 
 const unreadNews = (): Notice | null => (news && Date.now() - news.shownAt < TIME_TO_READ_MS ? news.notice : null);
 
-/** One toast shows at a time, so a notice carries the news that it replaces. After an error, that news no longer holds. */
+/** One toast shows at a time, so a notice carries the news that it replaces. An error and a success cancel each other. */
 function withUnreadNews(notice: Notice): Notice {
     const replaced = unreadNews();
-    if (!replaced || replaced.text === notice.text || notice.kind === 'error') return notice;
+    if (!replaced || replaced.text === notice.text || [notice.kind, replaced.kind].includes('error')) return notice;
     const detail = [notice.detail, replaced.text, replaced.detail].filter(Boolean).join('\n');
     return { kind: replaced.kind, ...notice, detail };
 }
 
 function present(notice: Notice): void {
-    // An error stays at the top, where no keyboard can cover it.
-    const isInCorner = formFactorOf(Dimensions.get('window')).isTablet && notice.kind !== 'error';
+    const isInCorner = formFactorOf(Dimensions.get('window')).isTablet && notice.kind !== 'error' && !Keyboard.isVisible();
     Toast.show({
         type: 'notice',
         props: notice,
-        position: isInCorner ? 'bottom' : 'top',
+        // The library moves a toast that is already showing only when an offset changes.
+        ...(isInCorner ? { position: 'bottom', topOffset: 0 } : { position: 'top' }),
         visibilityTime: notice.action || notice.detail ? TIME_TO_ACT_MS : BRIEF_MS,
     });
 }
 
 export function showNotice(asked: Notice): void {
     const notice = withUnreadNews(asked);
-    news = notice.isNews ? { notice, shownAt: Date.now() } : null;
+    news = notice.isNews || notice.kind === 'error' ? { notice, shownAt: Date.now() } : null;
     if (notice.action) ignoreSecondTap();
     present(notice);
     AccessibilityInfo.announceForAccessibility([notice.text, notice.detail].filter(Boolean).join('. '));

@@ -22,8 +22,8 @@ export type AppStore = { dispatch: AddListener & AppDispatch } & Store<RootState
 export function createAppStore(services: Services): AppStore {
     const blank = blankDocument(services.device.language());
     const documentStore = createDocumentStore(services.storage, blank, services.device.uuid);
-    const queueSave = createSaveQueue(documentStore, (onDisk) => store.dispatch(saveAbandoned(onDisk)));
-    const extra: ThunkExtra = { services, documentStore, queueSave };
+    const saveQueue = createSaveQueue(documentStore, (onDisk) => store.dispatch(saveAbandoned(onDisk)));
+    const extra: ThunkExtra = { services, documentStore, saveQueue };
 
     const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
     for (const register of [syncReminders, watchEntitlement, reportEvents]) register(listeners.startListening);

@@ -21,7 +21,7 @@ export interface RootState {
 export interface ThunkExtra {
     services: Services;
     documentStore: DocumentStore;
-    queueSave: SaveQueue;
+    saveQueue: SaveQueue;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 
-import { launch, press, settle, type } from '../support/launch';
+import { launch, press, pressEach, settle, type } from '../support/launch';
 import { practiceLog, setsOf } from '../support/practice';
 
 const notice = () => screen.queryByTestId('notice');
@@ -33,6 +34,23 @@ test('a failed save does not claim the milestone that it took back', async () =>
     await settle(500);
     expect(notice()).toHaveTextContent(/save/);
     expect(notice()).not.toHaveTextContent(/reached|cleared/);
+});
+
+test('a failed save is told inside the open dialog, though an earlier toast has just timed out behind it', async () => {
+    const app = await launchResting();
+    await pressEach('add-10', 'add-several');
+    await settle(8000);
+    app.services.storage.isFull = true;
+    await press('several-50');
+    await settle(500);
+    expect(within(screen.UNSAFE_getByType(Modal)).getByTestId('notice')).toHaveTextContent(/Could not save/);
+});
+
+test('a form that opens straight after a failed save leaves its error on show', async () => {
+    const app = await launch();
+    app.services.storage.isFull = true;
+    await pressEach('add-10', 'write-journal');
+    expect(notice()).toHaveTextContent(/Could not save/);
 });
 
 test("a form opens clear of the last one's notice", async () => {

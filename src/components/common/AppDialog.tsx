@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme } from 'react-native-paper';
@@ -8,7 +8,6 @@ import { AppButton, ButtonRow } from './AppButton';
 import { AppText } from './AppText';
 import { NoticeHost } from './NoticeHost';
 import { TapShield } from './TapShield';
-import { repeatUnreadNews } from '../../hooks/notices';
 import { useSecondTapGuard } from '../../hooks/secondTap';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
@@ -43,7 +42,6 @@ export function AppDialog(props: AppDialogProps): ReactElement {
     // Paper's scale is 0 when motion is reduced, and the library reads a duration of 0 as its default.
     const fadeMs = Math.max(1, FADE_MS * useTheme().animation.scale);
     useSecondTapGuard();
-    useEffect(() => repeatUnreadNews, []);
     return (
         <Modal
             isVisible

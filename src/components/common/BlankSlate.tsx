@@ -25,7 +25,7 @@ export function BlankSlate({ icon, title, message, children, testID }: BlankSlat
                 <Icon name={icon} size={34} color={palette.primary} />
             </View>
             <View style={styles.words}>
-                <AppText variant="titleMedium" centered>
+                <AppText variant="titleMedium" role="heading" aria-level={2} centered>
                     {title}
                 </AppText>
                 <AppText tone="muted" centered>

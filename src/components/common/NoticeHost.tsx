@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,9 +6,10 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { AppText, TextScaleLimit } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { hideNotice, type Notice } from '../../hooks/notices';
+import { hideNotice, type Notice, repeatUnreadNews } from '../../hooks/notices';
 import { ignoreSecondTap } from '../../hooks/secondTap';
 import { useAppSelector } from '../../hooks/store';
+import { useIsFrontmost } from '../../hooks/useIsFrontmost';
 import { selectOffersOtherDay } from '../../state/runtime/selectors';
 import { CONTROL_TEXT_SCALE, radius, size, space, themedStyles, type TintName, usePalette } from '../../styles';
 
@@ -83,8 +84,14 @@ const CONFIG: ToastConfig = {
 const BOTTOM_CHROME = 190;
 
 /** Toasts hang just below the header, or low in a tablet's second pane: clear of the count and of every docked button. */
-export function NoticeHost(): ReactElement {
+export function NoticeHost(): ReactElement | null {
     const { top, bottom } = useSafeAreaInsets();
+    // The library shows a toast in whichever host rendered last, which may be the one behind a dialog.
+    const isFrontmost = useIsFrontmost();
+    useEffect(() => {
+        if (isFrontmost) repeatUnreadNews();
+    }, [isFrontmost]);
+    if (!isFrontmost) return null;
     return <Toast config={CONFIG} type="notice" topOffset={top + size.header} bottomOffset={bottom + BOTTOM_CHROME} />;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { AdSpace } from './AdSpace';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { goBack } from '../../hooks/navigation';
+import { hideOldNotice } from '../../hooks/notices';
 import { useSecondTapGuard } from '../../hooks/secondTap';
 import { useWording } from '../../hooks/useWording';
 import { board, CONTROL_TEXT_SCALE, size, space, themedStyles } from '../../styles';
@@ -43,6 +44,9 @@ export function Page({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     useSecondTapGuard(!isTab);
+    useEffect(() => {
+        if (!isTab) hideOldNotice();
+    }, [isTab]);
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
     // An open keyboard covers the home bar, so the room kept for it slides under the keyboard too.
     const homeBar = isTab ? 0 : insets.bottom;

@@ -1,15 +1,11 @@
 import { type ComponentType, createElement, useEffect, useState } from 'react';
 
-import { useAppSelector } from '../../hooks/store';
-import { selectIsLogPartial } from '../../state/runtime/selectors';
-
-type Parts = typeof import('./parts');
+export type Parts = typeof import('./parts');
 
 let loadedParts: Parts | undefined;
 
 /**
  * One of the parts that load after the first frame. The ring asks for them at launch, so they are in hand before any other is needed.
- * It also waits for the log's older months, so no part ever sees half a log.
  * Not `React.lazy`, which suspends each component once even then, and holds its fallback for 300 ms.
  */
 export function deferred<Props extends object>(
@@ -18,7 +14,6 @@ export function deferred<Props extends object>(
 ): ComponentType<Props> {
     return function Deferred(props) {
         const [{ parts, error }, setOutcome] = useState<{ parts?: Parts; error?: Error }>({ parts: loadedParts });
-        const isLogPartial = useAppSelector(selectIsLogPartial);
 
         useEffect(() => {
             if (parts) return;
@@ -28,7 +23,7 @@ export function deferred<Props extends object>(
             );
         }, [parts]);
 
-        if (parts && !isLogPartial) return createElement(pick(parts), props);
+        if (parts) return createElement(pick(parts), props);
         if (Placeholder) return <Placeholder {...props} />;
         if (error) throw error;
         return null;

@@ -1,1 +1,2 @@
 export { deferred } from './deferred';
+export { deferredScreen } from './deferredScreen';

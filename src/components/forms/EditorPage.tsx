@@ -1,6 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { hideOldNotice } from '../../hooks/notices';
 import { useWording } from '../../hooks/useWording';
 import { AppButton, IconAction, Page } from '../common';
 
@@ -16,7 +15,6 @@ interface EditorPageProps {
 /** A form's page, with Save docked below it and Delete in its header. */
 export function EditorPage({ name, title, onSave, onDelete, children }: EditorPageProps): ReactElement {
     const { t } = useWording();
-    useEffect(hideOldNotice, []);
     const deleteAction = onDelete && (
         <IconAction icon="trash-can-outline" tone="chalk" label={t('common.delete')} onPress={onDelete} testID={`${name}-delete`} />
     );

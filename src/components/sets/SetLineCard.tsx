@@ -22,8 +22,8 @@ const NUMBERED_WIDTH = 370;
 
 export function SetLineCard({ control, onRemove, ...place }: SetLineCardProps): ReactElement {
     const { t } = useWording();
-    const { textRoom, isCramped } = useFormFactor();
-    const isNumbered = textRoom >= NUMBERED_WIDTH;
+    const { width, fontScale, isCramped } = useFormFactor();
+    const isNumbered = width / fontScale >= NUMBERED_WIDTH;
     const path = `lines.${place.position}` as const;
     const line = useWatch({ control, name: path });
     const isArchived = useAppSelector((state) => line.drillId !== null && selectDrillsById(state).get(line.drillId)?.archived);

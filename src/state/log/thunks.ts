@@ -6,16 +6,16 @@ import { type LogDocument, withOlderMonths } from '../../domain/document';
 import { thresholdCrossed } from '../../domain/milestones';
 import { endsLookBack } from '../../domain/recentDays';
 import { selectIsLogOpen, selectIsLogPartial, selectToday } from '../runtime/selectors';
-import { announced, logStatusChanged } from '../runtime/slice';
+import { announced, dateChosen, logStatusChanged } from '../runtime/slice';
 import { resumeApp } from '../runtime/thunks';
 import type { AppThunk, SavingThunk } from '../types';
 import { changeSaved, documentLoaded, documentReplaced, olderMonthsLoaded } from './actions';
 import { selectMonths } from './selectors';
 
 function applyAndSave(actions: UnknownAction[]): SavingThunk {
-    return async (dispatch, getState, { queueSave }) => {
+    return async (dispatch, getState, { saveQueue }) => {
         actions.forEach((action) => dispatch(action));
-        const saved = await queueSave(getState().log);
+        const saved = await saveQueue.add(getState().log);
         if (saved) dispatch(changeSaved(actions.map(({ type }) => type)));
         return saved;
     };
@@ -52,8 +52,11 @@ const markOpen = (): AppThunk => (dispatch) => {
 
 /** Today opens, and saves, as soon as the months that it shows are read. */
 export function openLog(): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { services, documentStore }) => {
+    return async (dispatch, getState, { services, documentStore, saveQueue }) => {
         dispatch(logStatusChanged('opening'));
+        // "Try again" may find an old day chosen, and a tap still being saved.
+        dispatch(dateChosen(selectToday(getState())));
+        await saveQueue.untilEmpty();
         try {
             await services.storage.claim(() => dispatch(logStatusChanged('elsewhere')));
             const recent = await documentStore.load((month) => endsLookBack(month, selectToday(getState())));

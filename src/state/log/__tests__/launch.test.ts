@@ -9,7 +9,8 @@ import { recentDays } from '../../../domain/recentDays';
 import { selectFocuses } from '../../journal/selectors';
 import { selectHasEverSwung } from '../../practice/selectors';
 import { tapSwings } from '../../practice/thunks';
-import { selectIsLogPartial, selectLogStatus } from '../../runtime/selectors';
+import { selectIsLogPartial, selectLoggingDate, selectLogStatus } from '../../runtime/selectors';
+import { dateChosen } from '../../runtime/slice';
 import { selectDay, selectGoalOn } from '../selectors';
 import { openLog } from '../thunks';
 
@@ -126,4 +127,29 @@ test('damage found in an old month leads to recovery, keeping both that page and
     storage.values.set(oldKey, soundPage);
     await store.dispatch(openLog());
     expect(allTimeSwings(store.getState().log.months)).toBe(1010);
+});
+
+test('opening again waits for a slow save, whichever of their steps comes first, and returns to today', async () => {
+    await fc.assert(
+        fc.asyncProperty(fc.infiniteStream(fc.nat(50)), async (delays) => {
+            const { store, storage, release, opening } = await launchSlowly();
+            release();
+            await opening;
+            for (const name of ['read', 'keys', 'write', 'remove']) {
+                const call = storage[name];
+                storage[name] = (keys) =>
+                    call(keys).finally(() => new Promise((resolve) => setTimeout(resolve, delays.next().value)));
+            }
+
+            const tap = store.dispatch(tapSwings(10));
+            store.dispatch(dateChosen('2026-05-01'));
+            void store.dispatch(openLog());
+            await jest.runAllTimersAsync();
+
+            expect(await tap).toBe(true);
+            expect(allTimeSwings(store.getState().log.months)).toBe(1000);
+            expect(await readDocument(storage)).toEqual(store.getState().log);
+            expect(selectLoggingDate(store.getState())).toBe(TODAY);
+        })
+    );
 });

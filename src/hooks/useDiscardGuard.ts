@@ -1,8 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { useBackHandler } from './backHandlers';
 import { goBack } from './navigation';
 import { useAsk } from './useAsk';
 import { useWording } from './useWording';
@@ -15,10 +16,7 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: (go: () => void)
     const ask = useAsk();
     const navigation = useNavigation();
 
-    usePreventRemove(hasChanges, async ({ data: { action } }) => {
-        // A browser has already gone back by now. Left there, its next Back would leave the app.
-        const isBrowserBack = isBrowser && action.type === 'RESET';
-        if (isBrowserBack) history.forward();
+    async function askThen(go: () => void): Promise<void> {
         const discard = await ask({
             title: t('common.discard.title'),
             message: t('common.discard.message'),
@@ -26,8 +24,11 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: (go: () => void)
             declineLabel: t('common.discard.decline'),
             destructive: true,
         });
-        if (discard) onDiscard(isBrowserBack ? goBack : () => navigation.dispatch(action));
-    });
+        if (discard) onDiscard(go);
+    }
+
+    usePreventRemove(hasChanges, ({ data: { action } }) => askThen(() => navigation.dispatch(action)));
+    useBackHandler(() => askThen(goBack), useIsFocused() && isBrowser && hasChanges);
 
     useEffect(() => {
         if (!isBrowser || !hasChanges) return;

@@ -22,23 +22,24 @@ export interface PeriodChoice<Name extends string> {
     controlOf(name: Name): PeriodControl;
 }
 
-/** Named periods of one kind. Each starts so many months from the running one, and is held as an offset so that it follows the date. */
+/** Named periods of one kind. Each starts so many periods from the running one, and follows the date until the player moves it. */
 export function usePeriodChoice<Name extends string>(firstOffsets: Record<Name, number>): PeriodChoice<Name> {
     const today = useAppSelector(selectToday);
     const lastDay = useAppSelector(selectLastDay);
     const [unit, setUnit] = useState<CalendarUnit>('month');
-    const [offsets, setOffsets] = useState(firstOffsets);
+    const [offsets] = useState(firstOffsets);
+    const [movedTo, setMovedTo] = useState<Partial<Record<string, Period>>>({});
     const [ranges, setRanges] = useState<Record<Name, Period> | null>(null);
 
     const presets = useMemo(() => {
-        const periodAt = (offset: number): Period => {
-            const period = calendarPeriod(unit, today, offset);
+        const periodAt = (name: string, offset: number): Period => {
+            const period = movedTo[name] ?? calendarPeriod(unit, today, offset);
             // A period after today is on offer only for as long as it holds a record.
             return cutAt(period.start > lastDay ? calendarPeriod(unit, lastDay) : period, lastDay);
         };
-        const entries = Object.entries<number>(offsets).map(([name, offset]) => [name, periodAt(offset)]);
+        const entries = Object.entries<number>(offsets).map(([name, offset]) => [name, periodAt(name, offset)]);
         return Object.fromEntries(entries) as Record<Name, Period>;
-    }, [unit, offsets, today, lastDay]);
+    }, [unit, offsets, movedTo, today, lastDay]);
     const periods = ranges ?? presets;
     const kind = ranges ? 'custom' : unit;
 
@@ -49,13 +50,13 @@ export function usePeriodChoice<Name extends string>(firstOffsets: Record<Name, 
             setRanges(chosen === 'custom' ? periods : null);
             if (chosen === 'custom' || chosen === unit) return;
             setUnit(chosen);
-            setOffsets(firstOffsets);
+            setMovedTo({});
         },
         controlOf: (name) => ({
             kind,
             period: periods[name],
             isLatest: periods[name].end >= lastDay,
-            step: (by) => setOffsets({ ...offsets, [name]: offsets[name] + by }),
+            step: (by) => setMovedTo({ ...movedTo, [name]: calendarPeriod(unit, periods[name].start, by) }),
             moveEdge: (edge, date) => setRanges({ ...periods, [name]: moveEdge(periods[name], edge, date) }),
         }),
     };

@@ -3,7 +3,7 @@ import { useAppSelector } from './store';
 import { useServices } from './useServices';
 import { useWording } from './useWording';
 import { toDateKey } from '../domain/dates';
-import { selectEntitlement, selectIsPremium } from '../state/premium/selectors';
+import { selectAwaitedPurchase, selectEntitlement, selectIsPremium } from '../state/premium/selectors';
 
 export interface Plan {
     isPremium: boolean;
@@ -18,8 +18,10 @@ export function usePlan(): Plan {
     const { billing } = useServices();
     const isPremium = useAppSelector(selectIsPremium);
     const { expiresAt, isLease, productId } = useAppSelector(selectEntitlement);
+    const awaited = useAppSelector(selectAwaitedPurchase);
 
     function describe(): string {
+        if (!isPremium && awaited) return t(`premium.result.${awaited}.detail`);
         if (!isPremium) return t(productId ? 'premium.plan.ended' : 'premium.plan.freeDetail');
         if (expiresAt === null || isLease) return t('premium.plan.active');
         return t('premium.plan.until', { date: date(toDateKey(Date.parse(expiresAt)), 'withYear') });

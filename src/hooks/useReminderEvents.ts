@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { closeDialogs } from './backHandlers';
 import { showNotice } from './notices';
 import { useAppDispatch, useAppSelector } from './store';
 import { useServices } from './useServices';
@@ -19,6 +20,7 @@ export function useReminderEvents(): void {
     useEffect(
         () =>
             reminders.onTapped(() => {
+                closeDialogs();
                 dispatch(dateChosen(dispatch(readClock())));
                 if (router.canDismiss()) router.dismissTo('/');
                 else router.navigate('/');

@@ -1,7 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 
 import { logOf } from '../support/documents';
-import { launch, press, pressEach, resize, resumeAt, TABLET } from '../support/launch';
+import { launch, press, pressEach, resize, resumeAt, settle, TABLET } from '../support/launch';
 
 const rotate = () => resize({ width: TABLET.height, height: TABLET.width });
 const log = () => logOf({ '2026-12-05': { swings: 300 }, '2027-01-07': { swings: 90 } });
@@ -40,8 +41,18 @@ test('a return to the search does not bring the keyboard back', async () => {
     expect(screen.getByTestId('history-search')).toHaveProp('autoFocus', false);
 });
 
-test('Progress keeps its month through a look at another view', async () => {
+test('a tapped reminder closes the dialog of the tab that it hides', async () => {
+    const app = await launch({ url: '/settings' });
+    await press('reminder-time');
+    act(() => app.services.reminders.tap());
+    await settle();
+    expect(app.pathname()).toBe('/');
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test("Progress keeps its month through a look at another view, and past the running month's end", async () => {
     await launch({ url: '/progress', log: log() });
     await pressEach('month-previous', 'progress-all-time', 'progress-monthly');
+    await resumeAt('2027-02-01T00:01:00');
     expect(screen.getByTestId('month-total')).toHaveTextContent('300');
 });

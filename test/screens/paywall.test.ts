@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { logOf } from '../support/documents';
-import { launch, press, settle } from '../support/launch';
+import { launch, press, pressEach, settle } from '../support/launch';
 import { createTestServices, readDocument } from '../support/services';
 
 const ACCOUNT = { appUserId: '7b0c9c1e-52f4-4b1a-9d55-0e1f2a3b4c5d', email: 'player@example.com' };
@@ -44,6 +44,14 @@ test.each([
     else expect(screen.queryByTestId(/store-message|notice/)).toBeNull();
     expect(screen.getByTestId('subscribe')).toBeEnabled();
     expect(await readDocument(app.services.storage)).toEqual(signedInLog());
+});
+
+test('a pending purchase is still pending after Restore, and in Settings', async () => {
+    await openPaywall(createTestServices({ switches: { purchase: 'pending' } }));
+    await pressEach('subscribe', 'paywall-restore');
+    expect(screen.getByTestId('store-message')).toHaveTextContent(/Your purchase is pending/);
+    await press('paywall-close');
+    expect(screen.getByTestId('plan-detail')).toHaveTextContent(/once the payment is approved/);
 });
 
 test('a pending purchase that is approved while the Paywall waits closes it', async () => {

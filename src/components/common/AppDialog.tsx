@@ -8,6 +8,7 @@ import { AppButton, ButtonRow } from './AppButton';
 import { AppText } from './AppText';
 import { NoticeHost } from './NoticeHost';
 import { TapShield } from './TapShield';
+import { useBackHandler } from '../../hooks/backHandlers';
 import { useSecondTapGuard } from '../../hooks/secondTap';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
@@ -15,7 +16,7 @@ import { radius, size, space, themedStyles } from '../../styles';
 
 interface AppDialogProps {
     title: string;
-    /** The Cancel button, the backdrop, Escape and Android's back button. */
+    /** The Cancel button, the backdrop, Escape and the back button. */
     onDismiss(): void;
     dismissLabel?: string;
     dismissTestID?: string;
@@ -42,6 +43,7 @@ export function AppDialog(props: AppDialogProps): ReactElement {
     // Paper's scale is 0 when motion is reduced, and the library reads a duration of 0 as its default.
     const fadeMs = Math.max(1, FADE_MS * useTheme().animation.scale);
     useSecondTapGuard();
+    useBackHandler(onDismiss);
     return (
         <Modal
             isVisible

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AdSpace } from './AdSpace';
@@ -103,7 +103,8 @@ const useStyles = themedStyles((palette) => ({
     header: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingHorizontal: space.xs },
     title: { flex: 1, minWidth: 0, marginRight: space.sm },
     tabHeader: { paddingLeft: space.lg },
-    content: { padding: space.lg, gap: space.md },
+    // Advice that appears above a row pushes it down, as on a phone; a browser would scroll the advice out of sight.
+    content: { padding: space.lg, gap: space.md, ...Platform.select<object>({ web: { overflowAnchor: 'none' } }) },
     footerGround: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.line },
     footer: { paddingHorizontal: space.lg, paddingVertical: 10, gap: space.sm },
 }));

@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 import { DrillSearchList } from './DrillSearchList';
 import { draftOfLine, draftOfNewDrill, type LineDraft } from '../../domain/drillForms';
 import { type DrillChoice, findNamesake } from '../../domain/drills';
+import { useBackHandler } from '../../hooks/backHandlers';
 import { useDrillOptions } from '../../hooks/useDrillOptions';
 import { useWording } from '../../hooks/useWording';
 import { AppButton, Icon, ListRow, Page, TapShield } from '../common';
@@ -56,6 +57,7 @@ export function DrillPicker({ onPick, onBack, inSet = [], actions }: DrillPicker
 /** The picker laid over a form, which keeps its input and its scroll position. */
 export function DrillPickerSheet({ onPick, onBack, inSet }: DrillPickerProps & { onBack(): void }): ReactElement {
     const { t } = useWording();
+    useBackHandler(onBack);
     const pick = (line: LineDraft): void => {
         onBack();
         onPick(line);

@@ -5,6 +5,7 @@ import { DailyBars } from './DailyBars';
 import { DrillTotalList } from './DrillTotalList';
 import { MonthTotal } from './MonthTotal';
 import { addMonths, monthOf } from '../../domain/dates';
+import type { MonthKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import { useWording } from '../../hooks/useWording';
@@ -15,15 +16,17 @@ import { AppText, Icon, ListRow, Pager, Panel, Panes, Quantity, RowGroup } from 
 import { LogSwingsButton, PeriodFigures } from '../periods';
 
 interface MonthlyViewProps {
-    /** From the running month, so that it turns over with the date. */
-    offset: number;
-    onMove(offset: number): void;
+    /** Null for the running month, which turns over with the date. */
+    chosen: MonthKey | null;
+    onChoose(month: MonthKey | null): void;
 }
 
-export function MonthlyView({ offset, onMove }: MonthlyViewProps): ReactElement {
+export function MonthlyView({ chosen, onChoose }: MonthlyViewProps): ReactElement {
     const { t, date } = useWording();
     const { isTall } = useFormFactor();
-    const month = addMonths(monthOf(useAppSelector(selectToday)), offset);
+    const running = monthOf(useAppSelector(selectToday));
+    const month = chosen ?? running;
+    const step = (by: number): void => onChoose(addMonths(month, by) === running ? null : addMonths(month, by));
     const isLatest = month >= monthOf(useAppSelector(selectLastDay));
     const progress = useAppSelector((state) => selectMonthProgress(state, month));
     const { summary } = progress;
@@ -35,12 +38,12 @@ export function MonthlyView({ offset, onMove }: MonthlyViewProps): ReactElement 
                 <Pager
                     previous={{
                         label: t('progress.month.previous'),
-                        onPress: () => onMove(offset - 1),
+                        onPress: () => step(-1),
                         testID: 'month-previous',
                     }}
                     next={{
                         label: t('progress.month.next'),
-                        onPress: () => onMove(offset + 1),
+                        onPress: () => step(1),
                         disabled: isLatest,
                         testID: 'month-next',
                     }}
@@ -59,7 +62,7 @@ export function MonthlyView({ offset, onMove }: MonthlyViewProps): ReactElement 
                     <AppText tone="muted" centered>
                         {t('progress.month.empty', { month: monthName })}
                     </AppText>
-                    {offset === 0 && <LogSwingsButton />}
+                    {month === running && <LogSwingsButton />}
                 </View>
             )}
         </Panel>

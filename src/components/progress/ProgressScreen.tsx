@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { AllTimeView } from './AllTimeView';
 import { MonthlyView } from './MonthlyView';
+import type { MonthKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/store';
 import { usePeriodChoice } from '../../hooks/usePeriodChoice';
 import { useWording } from '../../hooks/useWording';
@@ -17,7 +18,7 @@ export function ProgressScreen(): ReactElement {
     const isPremium = useAppSelector(selectIsPremium);
     const [view, setView] = useState<ProgressView>('monthly');
     // Held here, so that each outlasts a look at another view.
-    const [monthOffset, setMonthOffset] = useState(0);
+    const [month, setMonth] = useState<MonthKey | null>(null);
     const comparedPeriods = usePeriodChoice({ subject: 0, baseline: -1 });
     const openReport = (): void => router.navigate('/report');
     return (
@@ -43,7 +44,7 @@ export function ProgressScreen(): ReactElement {
                     },
                 ]}
             />
-            {view === 'monthly' && <MonthlyView offset={monthOffset} onMove={setMonthOffset} />}
+            {view === 'monthly' && <MonthlyView chosen={month} onChoose={setMonth} />}
             {view === 'allTime' && <AllTimeView />}
             {view === 'compare' &&
                 (isPremium ? (

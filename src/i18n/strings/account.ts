@@ -95,7 +95,7 @@ export const account = defineStrings(
         signOut: { label: 'ログアウト', question: 'ログアウトしますか？', accept: 'ログアウト', done: 'ログアウトしました' },
         delete: {
             label: 'アカウントを削除',
-            question: '本当に削除しますか？',
+            question: 'アカウントを削除しますか？',
             accept: '削除',
             done: 'アカウントを削除しました',
         },

@@ -3,7 +3,7 @@ import { commitQuietly } from '../log/thunks';
 import { installationChanged } from '../preferences/slice';
 import { readClock } from '../runtime/thunks';
 import type { AppThunk } from '../types';
-import { selectCachedEntitlement, selectEntitlement, selectIsPremium } from './selectors';
+import { selectAwaitedPurchase, selectCachedEntitlement, selectEntitlement, selectIsPremium } from './selectors';
 import { purchaseEnded, type PurchaseResult, storeAnswered } from './slice';
 
 /** `unfinished` is a store out of reach or a dismissed password prompt: on iOS both arrive with the same error code. */
@@ -51,9 +51,9 @@ export function buyPremium(productId: string, appUserId: string): AppThunk<Promi
     };
 }
 
-export function restorePremium(): AppThunk<Promise<RestoreResult>> {
+export function restorePremium(): AppThunk<Promise<RestoreResult | PurchaseResult>> {
     return async (dispatch, getState) => {
         if (!(await dispatch(askStore('restore')))) return 'unfinished';
-        return selectIsPremium(getState()) ? 'restored' : 'nothingToRestore';
+        return selectIsPremium(getState()) ? 'restored' : (selectAwaitedPurchase(getState()) ?? 'nothingToRestore');
     };
 }

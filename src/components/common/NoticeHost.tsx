@@ -38,7 +38,7 @@ function NoticeCard({ position, props: { text, detail, kind = 'success', action 
                 styles.card,
                 { backgroundColor: colors.fill, borderColor: colors.border },
                 action ? hasDayBanner && styles.belowDayBanner : styles.untouchable,
-                position === 'bottom' && styles.inCorner,
+                position === 'bottom' && [styles.inCorner, !action && styles.raised],
             ]}
         >
             <Icon name={icon} color={colors.text} />
@@ -80,8 +80,8 @@ const CONFIG: ToastConfig = {
         ),
 };
 
-/** The tab bar, the banner and a floating button. */
-const BOTTOM_CHROME = 190;
+const ABOVE_TAB_BAR = 72;
+const ABOVE_BANNER_AND_BUTTON = 118;
 
 /** Toasts hang just below the header, or low in a tablet's second pane: clear of the count and of every docked button. */
 export function NoticeHost(): ReactElement | null {
@@ -92,7 +92,7 @@ export function NoticeHost(): ReactElement | null {
         if (isFrontmost) repeatUnreadNews();
     }, [isFrontmost]);
     if (!isFrontmost) return null;
-    return <Toast config={CONFIG} type="notice" topOffset={top + size.header} bottomOffset={bottom + BOTTOM_CHROME} />;
+    return <Toast config={CONFIG} type="notice" topOffset={top + size.header} bottomOffset={bottom + ABOVE_TAB_BAR} />;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -108,6 +108,8 @@ const useStyles = themedStyles((palette) => ({
         boxShadow: `0 4px 16px ${palette.backdrop}40`,
     },
     inCorner: { alignSelf: 'flex-end', width: '46%', marginTop: 0, marginRight: space.xl },
+    // Undo is offered on Today, which has neither of those.
+    raised: { marginBottom: ABOVE_BANNER_AND_BUTTON },
     belowDayBanner: { marginTop: size.touch + space.xs },
     action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.md },
     untouchable: { pointerEvents: 'none' },

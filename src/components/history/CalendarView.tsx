@@ -17,7 +17,7 @@ const DAY_PREVIEW_HEIGHT = 120;
 export function CalendarView({ position }: { position: CalendarPosition }): ReactElement {
     const { month, date, showDay, showMonth } = position;
     const { t } = useWording();
-    const { isTablet } = useFormFactor();
+    const { isTall } = useFormFactor();
     const scroller = useRef<ScrollView>(null);
     const heights = useRef({ view: 0, calendar: 0 });
 
@@ -31,12 +31,12 @@ export function CalendarView({ position }: { position: CalendarPosition }): Reac
         [showDay]
     );
 
-    // On a phone the month's figures stand in for a day's records, until a day is tapped.
+    // Without room below the calendar, the month's figures stand in for a day's records until one is tapped.
     const glance = <MonthGlance month={month} />;
     const withoutDay = (
         <>
-            {!isTablet && glance}
-            <AppText variant="bodySmall" tone="muted" centered style={isTablet && styles.alone}>
+            {!isTall && glance}
+            <AppText variant="bodySmall" tone="muted" centered style={isTall && styles.alone}>
                 {t('history.month.hint')}
             </AppText>
         </>
@@ -54,7 +54,7 @@ export function CalendarView({ position }: { position: CalendarPosition }): Reac
                         <View onLayout={({ nativeEvent }) => (heights.current.calendar = nativeEvent.layout.height)}>
                             <MonthCalendar month={month} selected={date} onSelect={revealDay} onMonthChange={showMonth} />
                         </View>
-                        {isTablet && glance}
+                        {isTall && glance}
                     </>
                 }
                 second={date ? <DayPane date={date} /> : withoutDay}

@@ -52,6 +52,7 @@ export function ListFilters({ filter, onChange, autoFocus }: ListFiltersProps): 
                 aria-label={t('history.list.filter')}
                 keyboardShouldPersistTaps="handled"
                 showsHorizontalScrollIndicator={false}
+                style={styles.strip}
                 contentContainerStyle={styles.kinds}
             >
                 {KIND_CHOICES.map((kind) => (
@@ -78,7 +79,9 @@ const useStyles = themedStyles((palette) => ({
     filters: { gap: space.sm, paddingTop: space.xs },
     search: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     field: { flex: 1 },
-    kinds: { flexGrow: 1, gap: space.xs },
+    // It runs to the screen's edge, so that a sliver of the next choice shows that it scrolls.
+    strip: { marginHorizontal: -space.lg },
+    kinds: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.lg },
     kind: {
         flexGrow: 1,
         justifyContent: 'center',

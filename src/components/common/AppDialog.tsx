@@ -69,6 +69,7 @@ export function AppDialog(props: AppDialogProps): ReactElement {
                         {title}
                     </AppText>
                     <ScrollView
+                        tabIndex={0}
                         keyboardShouldPersistTaps="handled"
                         style={[styles.body, edgeToEdgeWidth !== undefined && styles.edgeToEdge]}
                         contentContainerStyle={styles.content}

@@ -62,7 +62,7 @@ export const useSplitStyles = themedStyles((palette) => ({
     side: { flex: 1, alignItems: 'center' },
     leftward: { flexDirection: 'row-reverse' },
     rightward: { flexDirection: 'row' },
-    figure: { minWidth: 34, justifyContent: 'flex-end' },
+    figure: { minWidth: 34, maxWidth: '100%', justifyContent: 'flex-end' },
     barLabel: { width: '36%' },
     track: { flex: 1 },
     bar: { height: 10, borderRadius: 3 },

@@ -23,11 +23,10 @@ export interface PeriodChoice<Name extends string> {
 }
 
 /** Named periods of one kind. Each starts so many periods from the running one, and follows the date until the player moves it. */
-export function usePeriodChoice<Name extends string>(firstOffsets: Record<Name, number>): PeriodChoice<Name> {
+export function usePeriodChoice<Name extends string>(offsets: Record<Name, number>): PeriodChoice<Name> {
     const today = useAppSelector(selectToday);
     const lastDay = useAppSelector(selectLastDay);
     const [unit, setUnit] = useState<CalendarUnit>('month');
-    const [offsets] = useState(firstOffsets);
     const [movedTo, setMovedTo] = useState<Partial<Record<string, Period>>>({});
     const [ranges, setRanges] = useState<Record<Name, Period> | null>(null);
 

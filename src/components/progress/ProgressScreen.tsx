@@ -13,13 +13,15 @@ import { CompareView } from '../compare';
 
 type ProgressView = 'monthly' | 'allTime' | 'compare';
 
+const THIS_AGAINST_LAST = { subject: 0, baseline: -1 };
+
 export function ProgressScreen(): ReactElement {
     const { t } = useWording();
     const isPremium = useAppSelector(selectIsPremium);
     const [view, setView] = useState<ProgressView>('monthly');
     // Held here, so that each outlasts a look at another view.
     const [month, setMonth] = useState<MonthKey | null>(null);
-    const comparedPeriods = usePeriodChoice({ subject: 0, baseline: -1 });
+    const comparedPeriods = usePeriodChoice(THIS_AGAINST_LAST);
     const openReport = (): void => router.navigate('/report');
     return (
         <Page

@@ -13,10 +13,12 @@ import { space } from '../../styles';
 import { AppButton, AppText, Figure, Heading, Page, Panel } from '../common';
 import { PeriodFigures, PeriodKinds, PeriodPicker } from '../periods';
 
+const RUNNING_PERIOD = { report: 0 };
+
 export function ReportBuilder(): ReactElement {
     const { t, number, unit } = useWording();
     const { device } = useServices();
-    const { kind, periods, chooseKind, controlOf } = usePeriodChoice({ report: 0 });
+    const { kind, periods, chooseKind, controlOf } = usePeriodChoice(RUNNING_PERIOD);
     const review = useAppSelector((state) => selectReview(state, periods.report));
     const { isBusy, share } = useReportSharing(review, kind);
     const { summary } = review;

@@ -8,20 +8,23 @@ import { settingsChanged } from '../preferences/slice';
 import { selectIsLogOpen } from '../runtime/selectors';
 import { appResumed, clockRead } from '../runtime/slice';
 import type { AppThunk, StartListening } from '../types';
-import { obstacleChanged } from './slice';
+import { obstacleChanged, selectReminderObstacle } from './slice';
 import { reminderWording } from './thunks';
 
-function rebuild(need: ReminderNeed | null): AppThunk<Promise<void>> {
+function switchOff(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services: { reminders } }) => {
+        await reminders.clear();
+        // The player may have followed the advice and allowed notifications.
+        if (selectReminderObstacle(getState()) && (await reminders.hasPermission())) dispatch(obstacleChanged(null));
+    };
+}
+
+function rebuild(need: ReminderNeed): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { services: { reminders } }) => {
-        if (!need) await reminders.clear();
         if (await reminders.hasPermission()) {
-            if (need)
-                await reminders.scheduleDaily(need.time, {
-                    wording: reminderWording(need.language),
-                    skippedDates: need.loggedDates,
-                });
+            await reminders.scheduleDaily(need.time, { wording: reminderWording(need.language), skippedDates: need.loggedDates });
             dispatch(obstacleChanged(null));
-        } else if (need) {
+        } else {
             dispatch(obstacleChanged('withdrawn'));
             await dispatch(commitQuietly(settingsChanged({ reminderOn: false })));
         }
@@ -43,7 +46,7 @@ export function syncReminders(startListening: StartListening): void {
             const step = hasBeenAway ? 'rebuild' : reminderStep(lastNeed, need);
             lastNeed = need;
             hasBeenAway = false;
-            if (step === 'rebuild') await dispatch(rebuild(need));
+            if (step === 'rebuild') await dispatch(need ? rebuild(need) : switchOff());
             if (step === 'cancelToday') await services.reminders.cancelToday();
         };
     }

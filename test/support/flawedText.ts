@@ -1,4 +1,4 @@
-/** Runs in the page. Finds visible text that is tiny, in a font that is not ours, clipped, split inside a word, or an untranslated key. */
+/** Finds visible text that is tiny, in a font that is not ours, clipped, wider than its box, split inside a word, or an untranslated key. */
 function findFlaws() {
     const rangeOf = (node, start = 0, end = node.length) => {
         const range = new Range();
@@ -26,14 +26,17 @@ function findFlaws() {
         if (!/^"?(MPLUS1p|BarlowCondensed|material-community)/.test(fontFamily)) flaws.push(`${text}: ${fontFamily}`);
         if (parseFloat(fontSize) < 12) flaws.push(`${text}: ${fontSize}`);
         if (/\{\{|^[a-z]+(\.[a-zA-Z]+)+$|undefined|NaN/.test(text)) flaws.push(`${text}: unworded`);
-        for (const { 0: word, index } of text.matchAll(/\S+/g)) {
-            if (isClipped(rangeOf(node, index, index + word.length).getBoundingClientRect(), element))
+        const box = element.closest('[dir="auto"]');
+        if (box && box.scrollWidth > box.clientWidth + 1) flaws.push(`${text}: cut short`);
+        for (const { 0: token, index: start } of text.matchAll(/\S+/g)) {
+            if (isClipped(rangeOf(node, start, start + token.length).getBoundingClientRect(), element))
                 flaws.push(`${text}: clipped`);
-        }
-        // Only a word or figure that stands alone: an address or an id has to break somewhere.
-        for (const { 0: word, index } of text.matchAll(/(?<![\w@.-])([A-Za-z]+|\d[\d,.]*)(?![\w@[-])/g)) {
-            const lines = [...rangeOf(node, index, index + word.length).getClientRects()].map(({ top }) => top);
-            if (new Set(lines).size > 1) flaws.push(`${word}: split`);
+            // An address, a place in a backup or an id has to break somewhere.
+            if (/@|\[\d+\]|^[\da-f-]{36}$/.test(token)) continue;
+            for (const { 0: word, index } of token.matchAll(/[A-Za-z]+|\d[\d,.]*/g)) {
+                const lines = [...rangeOf(node, start + index, start + index + word.length).getClientRects()].map(({ top }) => top);
+                if (new Set(lines).size > 1) flaws.push(`${word}: split`);
+            }
         }
     }
     return [...new Set(flaws)];
